@@ -20,8 +20,10 @@ async function renderPdf(browser: Browser, html: string): Promise<Buffer> {
 export async function startPrintServer(port: number): Promise<StopService> {
   const browser = await chromium.launch({
     ...getChromiumLaunchOptions(),
-    // The caller stops its services in order; Playwright's handler would exit the process at once.
+    // The caller decides what a signal does, so Playwright must install no handler.
     handleSIGINT: false,
+    handleSIGTERM: false,
+    handleSIGHUP: false,
   });
   const server = createServer(async (request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');

@@ -10,7 +10,7 @@ import { BLANK_PAGE_PATH, EXPORT_DIRECTORY, PORTS } from './settings';
 export async function exportPreview(): Promise<void> {
   // Without minification the export is faster and a page error names its function.
   const options = ['--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY];
-  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'export', 'dev', ...options], {
+  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'export', ...options, 'dev'], {
     cwd: ROOT_DIRECTORY,
   });
 }
