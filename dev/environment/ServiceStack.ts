@@ -5,10 +5,11 @@ export class ServiceStack {
   private readonly stopFunctions: StopService[] = [];
 
   add(stopService: StopService): void {
-    this.stopFunctions.unshift(stopService);
+    this.stopFunctions.push(stopService);
   }
 
+  /** Also stops a service that is added meanwhile, as when a signal interrupts the start. */
   async stopAll(): Promise<void> {
-    for (const stopService of this.stopFunctions.splice(0)) await stopService();
+    while (this.stopFunctions.length > 0) await this.stopFunctions.pop()?.();
   }
 }
