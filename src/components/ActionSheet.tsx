@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '@/constants/theme';
+import { useIsOnline } from '@/store/connectivity';
+
+import { RowGroup } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+import { Sheet, type SheetProps } from './Sheet';
+
+export interface SheetAction {
+  label: string;
+  description?: string;
+  icon: IconName;
+  tone?: Tone;
+  /** A write is disabled while offline. */
+  isWrite?: boolean;
+  onPress(): void;
+}
+
+interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onDismiss'> {
+  actions: SheetAction[];
+}
+
+export function ActionSheet({ title, actions, onDismiss }: ActionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      <RowGroup>
+        {actions.map(({ label, description, icon, tone, isWrite = false, onPress }) => {
+          const isBlocked = isWrite && !isOnline;
+          return (
+            <ListRow
+              key={label}
+              title={label}
+              titleColor={tone === 'error' ? 'error' : 'text'}
+              subtitle={isBlocked ? t('common.offline.actionBlocked') : description}
+              leading={<IconTile icon={icon} tone={isBlocked ? 'neutral' : tone} />}
+              hasChevron={false}
+              disabled={isBlocked}
+              onPress={() => {
+                onDismiss();
+                onPress();
+              }}
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

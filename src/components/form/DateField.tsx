@@ -1,0 +1,80 @@
+import dayjs from 'dayjs';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useDeviceServices } from '@/services/DeviceServicesContext';
+import {
+  formatShortDate,
+  formatTime,
+  getRelativeDayName,
+  getToday,
+  toCalendarDate,
+} from '@/utils/dates';
+
+import { SelectField } from './SelectField';
+import type { FieldProps } from './types';
+
+const pickerModes = {
+  date: {
+    icon: 'calendar-outline',
+    toDate: (date: string): Date => dayjs(date).toDate(),
+    toValue: toCalendarDate,
+    toText: (date: string): string =>
+      [getRelativeDayName(date), formatShortDate(date)].filter(Boolean).join(', '),
+  },
+  time: {
+    icon: 'time-outline',
+    toDate: (time: string): Date => dayjs(`${getToday()}T${time}`).toDate(),
+    toValue: formatTime,
+    toText: (time: string): string => time,
+  },
+} as const;
+
+interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  /** The value is `YYYY-MM-DD` for a date and `HH:mm` for a time, or empty until one is picked. */
+  mode?: keyof typeof pickerModes;
+  /** Stops the picker at today. */
+  isPastOnly?: boolean;
+}
+
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  mode = 'date',
+  isPastOnly = false,
+  ...labelProps
+}: DateFieldProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { DatePicker } = useDeviceServices();
+  const { field, fieldState } = useController({ control, name });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { icon, toDate, toValue, toText } = pickerModes[mode];
+
+  return (
+    <>
+      <SelectField
+        icon={icon}
+        valueText={field.value && toText(field.value)}
+        placeholder={t('common.choose')}
+        error={fieldState.error?.message}
+        hasChevron={false}
+        onPress={() => setIsPickerOpen(true)}
+        {...labelProps}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          mode={mode}
+          title={labelProps.label}
+          value={field.value ? toDate(field.value) : dayjs().startOf('hour').toDate()}
+          maximumDate={isPastOnly ? dayjs().endOf('day').toDate() : undefined}
+          onDismiss={() => setIsPickerOpen(false)}
+          onConfirm={(date) => {
+            setIsPickerOpen(false);
+            field.onChange(toValue(date));
+          }}
+        />
+      )}
+    </>
+  );
+}
