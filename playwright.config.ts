@@ -1,8 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
-import { TIME_ZONE } from './dev/api/calendar';
 import { getChromiumLaunchOptions } from './dev/environment/chromium';
 import { OUTPUT_DIRECTORY, PREVIEW_URL } from './e2e/support/settings';
+
+const TIME_ZONE = 'America/Sao_Paulo';
+// Specs and builders must compute dates in the browser's time zone.
+process.env.TZ = TIME_ZONE;
 
 export default defineConfig({
   testDir: 'e2e',

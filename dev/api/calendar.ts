@@ -1,16 +1,14 @@
-export const TIME_ZONE = 'America/Sao_Paulo';
-// São Paulo has no daylight saving time.
-const UTC_OFFSET = '-03:00';
-const DAY_MS = 24 * 60 * 60 * 1000;
+import dayjs from 'dayjs';
 
-const dateFormat = new Intl.DateTimeFormat('sv-SE', { timeZone: TIME_ZONE });
+// Both functions use the time zone of the process, so the sample company's today is the
+// developer's today. playwright.config.ts sets that zone to the one of the tests' browser.
 
-/** Returns the date in São Paulo, as `YYYY-MM-DD`, that is `dayOffset` days from today. */
+/** Returns the date, as `YYYY-MM-DD`, that is `dayOffset` days from today. */
 export function getRelativeDate(dayOffset: number): string {
-  return dateFormat.format(Date.now() + dayOffset * DAY_MS);
+  return dayjs().add(dayOffset, 'day').format('YYYY-MM-DD');
 }
 
-/** Returns the UTC instant of `time` (`HH:mm`) on `date` (`YYYY-MM-DD`) in São Paulo. */
+/** Returns the UTC instant of the local `time` (`HH:mm` or `HH:mm:ss`) on `date` (`YYYY-MM-DD`). */
 export function toInstant(date: string, time: string): string {
-  return new Date(`${date}T${time}${UTC_OFFSET}`).toISOString();
+  return dayjs(`${date}T${time}`).toISOString();
 }
