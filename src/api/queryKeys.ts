@@ -29,9 +29,9 @@ const affectedRoots: Record<RecordType, string[]> = {
   ping: [pings],
 };
 
-/** Refetches everything that shows a record of `recordType`, after a write here or elsewhere. */
-export function invalidateRecords(queryClient: QueryClient, recordType: RecordType): void {
-  const roots = affectedRoots[recordType];
+/** Refetches everything that shows a record of `recordTypes`, after a write here or elsewhere. */
+export function invalidateRecords(queryClient: QueryClient, ...recordTypes: RecordType[]): void {
+  const roots = recordTypes.flatMap((recordType) => affectedRoots[recordType]);
   void queryClient.invalidateQueries({
     predicate: ({ queryKey }) => roots.some((root) => root === queryKey[0]),
   });
