@@ -26,5 +26,10 @@ export function createFakeLocation(state: PreviewState): LocationService {
       if (!state.position) throw new Error('Location services are off.');
       return state.position;
     },
+    // Simulates granting the permission in the system settings and returning to the foreground.
+    async openSettings() {
+      state.locationPermission = 'granted';
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
   };
 }

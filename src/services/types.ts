@@ -40,6 +40,8 @@ export interface LocationService {
   requestPermission(): Promise<boolean>;
   /** Rejects when location services are off or no position arrives within the timeout. */
   getCurrentPosition(): Promise<Coordinates>;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSettings(): Promise<void>;
 }
 
 export interface ImagePickerService {

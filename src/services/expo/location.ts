@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking } from 'react-native';
 
 import type { LocationService } from '../types';
 
@@ -36,4 +37,5 @@ export const expoLocation: LocationService = {
     const { coords } = await getPositionWithTimeout();
     return { lat: coords.latitude, lng: coords.longitude };
   },
+  openSettings: () => Linking.openSettings(),
 };
