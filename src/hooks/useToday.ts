@@ -5,7 +5,7 @@ import { getToday } from '@/utils/dates';
 
 const CLOCK_CHECK_INTERVAL_MS = 30_000;
 
-function subscribeToClock(onChange: () => void): () => void {
+export function subscribeToClock(onChange: () => void): () => void {
   const interval = setInterval(onChange, CLOCK_CHECK_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', onChange);
   return () => {

@@ -16,6 +16,8 @@ import { RootError, SubmitButton } from './SubmitButton';
 const FOCUSED_FIELD_CLEARANCE = 72;
 
 interface FormScreenProps<Values extends FieldValues> extends ScreenHeaderProps {
+  /** When the data on screen was loaded, for the offline banner. */
+  dataUpdatedAt?: number;
   formState: FormState<Values>;
   submit: ButtonProps;
   children: ReactNode;
