@@ -25,6 +25,7 @@ const lightColors = {
   neutralTint: '#f1f5f9',
   incomeBar: '#10b981',
   expenseBar: '#94a3b8',
+  inactiveMarker: '#6b7280',
   summaryStart: '#1e293b',
   summaryEnd: '#0f172a',
   summaryText: '#ffffff',
