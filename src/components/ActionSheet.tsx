@@ -20,35 +20,45 @@ export interface SheetAction {
   onPress(): void;
 }
 
+export function ActionRows({ actions }: { actions: SheetAction[] }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <RowGroup>
+      {actions.map(({ label, description, icon, tone, isWrite = false, onPress }) => {
+        const isBlocked = isWrite && !isOnline;
+        return (
+          <ListRow
+            key={label}
+            title={label}
+            titleColor={tone === 'error' ? 'error' : 'text'}
+            subtitle={isBlocked ? t('common.offline.actionBlocked') : description}
+            leading={<IconTile icon={icon} tone={isBlocked ? 'neutral' : tone} />}
+            hasChevron={false}
+            disabled={isBlocked}
+            onPress={() => onPress()}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
+
 interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onDismiss'> {
   actions: SheetAction[];
 }
 
 export function ActionSheet({ title, actions, onDismiss }: ActionSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const dismissingActions = actions.map((action) => ({
+    ...action,
+    onPress: () => {
+      onDismiss();
+      action.onPress();
+    },
+  }));
   return (
     <Sheet title={title} onDismiss={onDismiss}>
-      <RowGroup>
-        {actions.map(({ label, description, icon, tone, isWrite = false, onPress }) => {
-          const isBlocked = isWrite && !isOnline;
-          return (
-            <ListRow
-              key={label}
-              title={label}
-              titleColor={tone === 'error' ? 'error' : 'text'}
-              subtitle={isBlocked ? t('common.offline.actionBlocked') : description}
-              leading={<IconTile icon={icon} tone={isBlocked ? 'neutral' : tone} />}
-              hasChevron={false}
-              disabled={isBlocked}
-              onPress={() => {
-                onDismiss();
-                onPress();
-              }}
-            />
-          );
-        })}
-      </RowGroup>
+      <ActionRows actions={dismissingActions} />
     </Sheet>
   );
 }

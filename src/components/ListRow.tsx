@@ -12,6 +12,8 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'>
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Truncates the subtitle. Leave it unset when the subtitle holds an amount. */
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** An amount, badge or control. It moves below the title when the two do not fit on one line. */
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   titleColor = 'text',
   subtitle,
+  subtitleLineCount,
   leading,
   trailing,
   onPress,
@@ -43,7 +46,7 @@ export function ListRow({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textTertiary">
+            <AppText variant="caption" color="textTertiary" numberOfLines={subtitleLineCount}>
               {subtitle}
             </AppText>
           ) : null}

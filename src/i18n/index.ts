@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import i18next from 'i18next';
+import { changeLanguage, use as addPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { usePreferencesStore } from '@/store/preferences';
@@ -18,7 +18,7 @@ function resolveLanguage(override: Language | null): Language {
   return override ?? (getLocales()[0].languageCode === 'pt' ? 'pt-BR' : 'en');
 }
 
-void i18next.use(initReactI18next).init({
+void addPlugin(initReactI18next).init({
   lng: resolveLanguage(null),
   fallbackLng: 'en',
   resources: { en: { translation: en }, 'pt-BR': { translation: ptBR } },
@@ -28,6 +28,6 @@ void i18next.use(initReactI18next).init({
 
 usePreferencesStore.subscribe(({ language }, previous) => {
   if (language !== previous.language) {
-    void i18next.changeLanguage(resolveLanguage(language));
+    void changeLanguage(resolveLanguage(language));
   }
 });
