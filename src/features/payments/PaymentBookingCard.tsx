@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Booking } from '@/api/types';
+import { Amount } from '@/components/Amount';
+import { AppText } from '@/components/AppText';
+import { RowGroup } from '@/components/Card';
+import { Avatar } from '@/components/IconTile';
+import { Column } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { formatDayAndTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+/** The booking that a payment is being recorded for. */
+export function PaymentBookingCard({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={booking.client_name} />}
+        title={booking.client_name}
+        subtitle={joinDetails(booking.code, formatDayAndTime(booking.pickup_at))}
+        trailing={
+          <Column align="flex-end">
+            <AppText variant="caption" color="textTertiary">
+              {t('payments.balance')}
+            </AppText>
+            <Amount cents={booking.balance_due_cents} />
+          </Column>
+        }
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import { useAccount } from '@/features/auth/useAccount';
+import { useDeviceServices } from '@/services/DeviceServicesContext';
+import { showError } from '@/utils/errorMessages';
+
+import { fetchPayments } from './pending/paymentDelivery';
+import type { PaymentRequest } from './pending/pendingPaymentStore';
+import { buildReceipt } from './receipt';
+
+interface ReceiptSharing {
+  /** `id` is that of a payment or of a batch, as `type` says. */
+  shareReceipt(type: PaymentRequest['type'], id: string): Promise<void>;
+  isPending: boolean;
+}
+
+/** A receipt states the remaining balance to a client, so it is built from fresh data. */
+export function useShareReceipt(): ReceiptSharing {
+  const { sharing } = useDeviceServices();
+  const account = useAccount();
+  const [isPending, setIsPending] = useState(false);
+
+  async function shareReceipt(type: PaymentRequest['type'], id: string): Promise<void> {
+    setIsPending(true);
+    try {
+      await sharing.shareText(buildReceipt(account.company_name, await fetchPayments(type, id)));
+    } catch (error) {
+      showError(error);
+    } finally {
+      setIsPending(false);
+    }
+  }
+
+  return { shareReceipt, isPending };
+}
