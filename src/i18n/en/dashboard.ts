@@ -14,6 +14,7 @@ export const dashboard = {
   bookingsToday_zero: '0 bookings today',
   bookingsToday_one: '1 booking today',
   bookingsToday_other: '{{count}} bookings today',
+  bookingsOn: 'Bookings on {{date}}',
   firstBookingTitle: 'Add your first booking',
   firstBookingMessage:
     "Save the trip and its price. You'll see here what has been paid and what is still due.",

@@ -17,6 +17,7 @@ export const dashboard: Translation<typeof english> = {
   bookingsToday_zero: '0 reservas hoje',
   bookingsToday_one: '1 reserva hoje',
   bookingsToday_other: '{{count}} reservas hoje',
+  bookingsOn: 'Reservas de {{date}}',
   firstBookingTitle: 'Cadastre a primeira reserva',
   firstBookingMessage:
     'Salve a viagem e o preço. Aqui você acompanha o que já foi pago e o que falta receber.',
