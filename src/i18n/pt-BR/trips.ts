@@ -1,4 +1,56 @@
 import type { trips as english } from '../en/trips';
 import type { Translation } from '../types';
 
-export const trips: Translation<typeof english> = {};
+export const trips: Translation<typeof english> = {
+  trip: 'Viagem',
+  today: 'Minhas viagens de hoje',
+  currentTrip: 'Viagem atual',
+  nextTrip: 'Próxima viagem',
+  openTrip: 'Abrir viagem',
+  otherTrips: 'Também hoje',
+  freeDayTitle: 'Nenhuma viagem hoje',
+  freeDayMessage: 'As viagens que {{company}} passar para você aparecem aqui.',
+  allDoneTitle: 'Tudo feito por hoje',
+  allDoneMessage: 'Você não tem mais viagens para iniciar hoje.',
+  seeBookings: 'Ver minhas reservas',
+  emptyTitle: 'Nenhuma viagem neste período',
+  emptyMessage: 'Escolha outro período ou status. As viagens passadas para você aparecem aqui.',
+  passengerCount_one: '1 passageiro',
+  passengerCount_other: '{{count}} passageiros',
+  start: 'Iniciar viagem',
+  started: 'Viagem iniciada',
+  startHint: 'Confira no painel do carro antes de sair.',
+  startHintTracked: 'Sua localização fica visível para {{company}} até você finalizar a viagem.',
+  finish: 'Finalizar viagem',
+  finished: 'Viagem finalizada',
+  odometerRequired: 'Informe o km do painel',
+  completed: {
+    title: 'Viagem concluída',
+    message: 'Para corrigir o km, fale com {{company}}.',
+  },
+  cancelled: {
+    title: 'Viagem cancelada',
+    message: '{{company}} cancelou esta reserva.',
+  },
+  unassigned: {
+    title: 'Esta viagem não está mais com você',
+    message: '{{company}} trocou o motorista ou excluiu a reserva.',
+  },
+  location: {
+    locating: 'Buscando sua localização…',
+    sharing: 'Compartilhando sua localização. Deixe o app aberto.',
+    queued: 'Sua localização será enviada quando a conexão voltar.',
+    notShared: 'Localização não compartilhada',
+    unavailable: 'O celular não encontrou sua posição. Confira se a localização está ligada.',
+    openSettings: 'Abrir ajustes',
+  },
+  map: {
+    label: 'Mapa com a última posição do motorista',
+    lastSeen: 'Última posição: {{time}}',
+    live: 'Ao vivo',
+    stale: 'Sem sinal recente',
+    ended: 'Viagem encerrada',
+    waitingTitle: 'Aguardando a localização do motorista',
+    waitingMessage: 'Ela aparece quando {{name}} abrir o app com a localização permitida.',
+  },
+};
