@@ -1,0 +1,61 @@
+import '@/i18n';
+
+import { changeLanguage } from 'i18next';
+
+import amountInput from '@/testing/amountInputCases.json';
+
+import { expenseSchema, getExpenseValues, getNewExpenseValues } from './expenseSchema';
+
+function parseForm(values = {}) {
+  return expenseSchema.safeParse({ ...getNewExpenseValues(), amount_cents: '150', ...values });
+}
+
+describe.each(['en', 'pt-BR'])('expenseSchema in %s', (language) => {
+  const cases = amountInput.cases.filter(({ locale = language }) => locale === language);
+
+  beforeEach(() => changeLanguage(language));
+
+  it.each(cases.filter(({ expected_cents }) => expected_cents !== null))(
+    'parses the amount "$input" as $expected_cents cents',
+    ({ input, expected_cents }) => {
+      expect(parseForm({ amount_cents: input }).data?.amount_cents).toBe(expected_cents);
+    },
+  );
+
+  it.each(cases.filter(({ expected_cents }) => expected_cents === null))(
+    'rejects the amount "$input" at its field',
+    ({ input }) => {
+      expect(parseForm({ amount_cents: input }).error?.issues).toMatchObject([
+        { path: ['amount_cents'] },
+      ]);
+    },
+  );
+
+  it('leaves an expense unchanged when its form is saved without edits', () => {
+    const fields = {
+      amount_cents: 125_000,
+      category: 'toll',
+      spent_at: '2027-02-01',
+      description: 'Rodoanel',
+      booking_id: 'booking-1',
+    } as const;
+
+    const values = getExpenseValues({ ...fields, id: 'expense-1', booking_code: 'TR-0001' });
+
+    expect(expenseSchema.parse(values)).toEqual(fields);
+  });
+});
+
+describe('expenseSchema', () => {
+  beforeEach(() => changeLanguage('en'));
+
+  it('rejects an amount of zero', () => {
+    expect(parseForm({ amount_cents: '0' }).error?.issues).toMatchObject([
+      { path: ['amount_cents'], message: 'Enter an amount above zero' },
+    ]);
+  });
+
+  it('outputs a null booking_id when no booking is linked', () => {
+    expect(parseForm().data?.booking_id).toBeNull();
+  });
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChips } from '@/components/FilterChips';
+import { QueryFallback } from '@/components/QueryFallback';
+import { Screen } from '@/components/Screen';
+import { paymentMethods } from '@/features/payments/paymentSchema';
+import type { StackScreenProps } from '@/navigation/types';
+
+import { formatMonthTitle } from './formatMonthTitle';
+import { IndicatorBookings, IndicatorTransactions } from './indicator/IndicatorLists';
+import { IndicatorTotal } from './indicator/IndicatorTotal';
+import { useFinanceSummary } from './queries';
+
+const transactionTypes = { received: 'payment', expenses: 'expense' } as const;
+
+/** One indicator's total for a month, above the rows that add up to it. */
+export function IndicatorScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Indicator'>): ReactElement {
+  const { t } = useTranslation();
+  const { indicator, month, method } = route.params;
+  const summaryQuery = useFinanceSummary(month);
+  const headerProps = {
+    refetchHeader: summaryQuery.refetch,
+    header: summaryQuery.data ? (
+      <IndicatorTotal indicator={indicator} summary={summaryQuery.data} method={method} />
+    ) : (
+      <QueryFallback query={summaryQuery} skeleton={['summary']} />
+    ),
+  };
+
+  return (
+    <Screen
+      title={t(`finance.indicators.${indicator}`)}
+      subtitle={formatMonthTitle(month)}
+      dataUpdatedAt={summaryQuery.dataUpdatedAt}
+      toolbar={
+        indicator === 'received' && (
+          <FilterChips
+            accessibilityLabel={t('payments.fields.method')}
+            value={method}
+            onChange={(newMethod) => navigation.setParams({ method: newMethod })}
+            options={[
+              { value: undefined, label: t('finance.transactions.all') },
+              ...paymentMethods.map((value) => ({ value, label: t(`payments.methods.${value}`) })),
+            ]}
+          />
+        )
+      }
+    >
+      {indicator === 'received' || indicator === 'expenses' ? (
+        <IndicatorTransactions
+          // Another method starts at the top of its list.
+          key={method}
+          filter={{ month, transaction_type: transactionTypes[indicator], method }}
+          {...headerProps}
+        />
+      ) : (
+        <IndicatorBookings indicator={indicator} month={month} {...headerProps} />
+      )}
+    </Screen>
+  );
+}
