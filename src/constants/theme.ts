@@ -96,6 +96,9 @@ export const fontFamilies = {
   extrabold: 'PlusJakartaSans_800ExtraBold',
 } as const;
 
+/** The print engine cannot load the app's font assets, so PDFs use the system's sans-serif. */
+export const printFontFamily = "-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif";
+
 export const typography = {
   display: {
     fontFamily: fontFamilies.extrabold,

@@ -38,6 +38,7 @@ export const common = {
     dayMonthYear: 'D MMM YYYY',
     weekdayDayMonth: 'dddd, D MMMM',
     longDate: 'D MMMM YYYY',
+    weekdayLongDate: 'dddd, D MMMM YYYY',
     shortMonth: 'MMM',
     month: 'MMMM',
     monthYear: 'MMMM YYYY',

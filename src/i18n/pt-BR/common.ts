@@ -41,6 +41,7 @@ export const common: Translation<typeof english> = {
     dayMonthYear: 'D MMM YYYY',
     weekdayDayMonth: 'dddd, D [de] MMMM',
     longDate: 'D [de] MMMM [de] YYYY',
+    weekdayLongDate: 'dddd, D [de] MMMM [de] YYYY',
     shortMonth: 'MMM',
     month: 'MMMM',
     monthYear: 'MMMM [de] YYYY',
