@@ -1,1 +1,96 @@
-export const company = {};
+const standardClauses = [
+  '1. Service. The provider will carry the passengers between the addresses above, on the date and at the time stated, in a clean and licensed vehicle driven by a qualified driver.',
+  '2. Price. The price covers the route described. Extra stops, route changes and extra waiting are charged only if agreed beforehand.',
+  '3. Payment. Unless otherwise agreed in writing, any balance is due by the end of the trip.',
+  '4. Waiting time. The driver waits up to 15 minutes after the pickup time, or up to 60 minutes after landing for airport pickups with a flight number.',
+  '5. Changes and cancellation. The client may change or cancel the trip free of charge up to 24 hours before pickup. After that, or if the passengers do not show up, the provider may charge the costs already incurred, up to the price.',
+  '6. Passengers and luggage. Seat belts are mandatory, and passengers and luggage must fit the capacity of the vehicle. Child seats must be requested in advance.',
+  '7. Unforeseen events. The provider may substitute an equivalent vehicle or driver, and will tell the client of any delay. If the provider cannot perform the service, the amounts paid are refunded in full.',
+  "8. Personal data. The client's details are used only to perform and record this service.",
+];
+
+export const company = {
+  more: {
+    roles: { operator: 'Operator', driver: 'Driver' },
+    company: 'Company',
+    account: 'Account',
+    version: 'Trajeto {{version}}',
+    statement:
+      "Trajeto only keeps records. It doesn't carry passengers, broker trips, set prices or choose drivers. Bookings and services are the provider's sole responsibility.",
+  },
+  profile: {
+    title: 'Company profile',
+    description: 'Logo, tax ID, address and Pix key',
+    taxId: 'Tax ID',
+    taxIdHint: 'CPF or CNPJ. It appears on vouchers and contracts.',
+    address: 'Address',
+    pixKey: 'Pix key',
+    pixKeyHint: 'Shown on statements and contracts with a balance due.',
+    saved: 'Company profile saved',
+  },
+  taxIds: { cpf: 'CPF {{number}}', cnpj: 'CNPJ {{number}}' },
+  logo: {
+    label: 'Company logo',
+    hint: 'It appears at the top of your vouchers and contracts.',
+    choose: 'Choose logo',
+    replace: 'Replace logo',
+    remove: 'Remove logo',
+    removeTitle: 'Remove the logo?',
+    removeMessage: 'New vouchers and contracts will show only your company name.',
+    saved: 'Logo saved',
+    removed: 'Logo removed',
+    unreadable: "This image couldn't be opened. Choose another.",
+  },
+  terms: {
+    title: 'Contract terms',
+    description: 'The clauses in every contract',
+    standard: 'Standard terms',
+    custom: 'Your own terms',
+    label: 'Terms',
+    noticeTitle: 'Printed on every new contract',
+    noticeMessage: 'Adapt the text to how you work. Each line becomes a paragraph.',
+    saved: 'Contract terms saved',
+    restore: 'Restore standard terms',
+    restoreTitle: 'Restore the standard terms?',
+    restoreMessage: 'They replace your text here. Nothing changes until you save.',
+    standardText: standardClauses.join('\n\n'),
+  },
+  tracking: {
+    title: 'Trip tracking',
+    description: 'See drivers on a map during trips',
+    on: 'Trip tracking is on',
+    off: 'Trip tracking is off',
+  },
+  language: {
+    title: 'Language',
+    names: { device: 'Same as the device', 'pt-BR': 'Português', en: 'English' },
+  },
+  password: {
+    title: 'Change password',
+    current: 'Current password',
+    noticeTitle: 'Other phones will be signed out',
+    noticeMessage: 'You stay signed in on this one.',
+    success: 'Password changed',
+  },
+  deletion: {
+    title: 'Delete account',
+    warning: "This can't be undone",
+    consequences: {
+      operator: '{{company}} and all of its records and files will be deleted for good.',
+      driver:
+        'Your login will be deleted for good. {{company}} keeps your driver record and the trips you drove.',
+    },
+    items: {
+      records: { title: 'Bookings, clients and drivers', detail: 'With their whole history' },
+      money: { title: 'Payments and expenses', detail: 'Including balances still to receive' },
+      files: { title: 'Vouchers, contracts and logo', detail: 'On the server and on this phone' },
+      logins: { title: 'Every login', detail: "Yours and your drivers'" },
+      ownLogin: { title: 'Your login', detail: "To come back, you'll need a new invite" },
+    },
+    passwordHint: "Enter your password to confirm it's you.",
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirm: 'Delete for good',
+    success: 'Your account was deleted',
+  },
+};

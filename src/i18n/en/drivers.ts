@@ -1,1 +1,76 @@
-export const drivers = {};
+export const drivers = {
+  title: 'Drivers',
+  description: 'Licences, vehicles and invites',
+  driver: 'Driver',
+  new: 'New driver',
+  edit: 'Edit driver',
+  search: 'Search driver',
+  choose: 'Choose driver',
+  saved: 'Driver saved',
+  emptyTitle: 'No drivers yet',
+  noActiveTitle: 'No active drivers',
+  emptyMessage: 'Add whoever drives for you, yourself included, to assign them to bookings.',
+  fields: {
+    name: 'Name',
+    phone: 'Phone',
+    licenceNumber: 'Licence number',
+    licenceExpiry: 'Licence expiry',
+    vehicle: 'Vehicle',
+    model: 'Model and colour',
+    modelPlaceholder: 'Black Toyota Corolla',
+    plate: 'Plate',
+    plateHint: 'Clients see the vehicle and plate on their voucher.',
+  },
+  licence: 'Driving licence',
+  licenceStatuses: {
+    valid: 'Licence valid',
+    expiring: 'Licence expiring',
+    expired: 'Licence expired',
+  },
+  licenceExpiryValue: 'Until {{date}}',
+  plateValue: 'Plate {{plate}}',
+  access: {
+    title: 'App access',
+    notInvited: {
+      title: 'Not in the app yet',
+      message: 'With an invite code they can see and run their own trips, but never your prices.',
+    },
+    invited: {
+      title: 'Waiting for the driver to join',
+      message: 'They enter this code in Trajeto and choose their own email and password.',
+    },
+    joined: {
+      title: 'Joined',
+      message: 'They see their own trips in the app. A new invite, once used, replaces this login.',
+    },
+  },
+  invite: {
+    create: 'Invite',
+    created: 'Invite code created',
+    share: 'Share invite',
+    expiry: 'Valid until {{date}}, {{time}}',
+    replace: 'New invite',
+    replaceTitle: 'Create a new invite?',
+    replaceCode: 'The current code will stop working.',
+    replaceLogin:
+      "{{name}} already has a login. As soon as the new code is used, that login is deleted and signed out. Their trips aren't affected.",
+    message:
+      '{{company}} invited you to see your trips in the Trajeto app.\n\nOpen the app, tap “{{joinLabel}}” and enter this code:\n\n{{code}}\n\n{{expiry}}. It works only once.',
+  },
+  deactivation: {
+    action: 'Deactivate driver',
+    title: 'Deactivate {{name}}?',
+    message:
+      "A driver with bookings can't be deleted, so your records stay complete. They will be signed out and can't be chosen for new bookings. Trips already assigned stay with them until you change the driver.",
+  },
+  deletion: {
+    action: 'Delete driver',
+    title: 'Delete {{name}}?',
+    message: "Their details and any app login will be removed. This can't be undone.",
+  },
+  outcomes: { deleted: 'Driver deleted', deactivated: 'Driver deactivated' },
+  deactivated: 'Deactivated',
+  deactivatedMessage: "This driver can't sign in or be chosen for new bookings.",
+  reactivate: 'Reactivate driver',
+  reactivated: 'Driver reactivated',
+};

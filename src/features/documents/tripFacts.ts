@@ -1,0 +1,40 @@
+import { t } from 'i18next';
+
+import type { Booking } from '@/api/types';
+import { formatDate } from '@/utils/dates';
+import { formatPhone } from '@/utils/phone';
+import { capitalize, joinDetails } from '@/utils/text';
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+function omitEmptyFacts(facts: { label: string; value: string | null }[]): Fact[] {
+  return facts.filter((fact): fact is Fact => Boolean(fact.value));
+}
+
+export function formatPickupDate(booking: Booking): string {
+  return capitalize(formatDate(booking.pickup_at, 'weekdayLongDate'));
+}
+
+/** What the client may know of the service. `notes` are for the driver, and are left out. */
+export function getServiceFacts(booking: Booking): Fact[] {
+  return omitEmptyFacts([
+    { label: t('bookings.fields.passengers'), value: String(booking.passengers) },
+    { label: t('bookings.fields.flight'), value: booking.flight_no },
+    { label: t('bookings.fields.vehicle'), value: booking.vehicle },
+  ]);
+}
+
+export function getDriverFacts(booking: Booking): Fact[] {
+  const { driver_name: name, driver_phone: phone } = booking;
+  return omitEmptyFacts([
+    { label: t('bookings.fields.driver'), value: name ?? t('documents.driverPending') },
+    { label: t('documents.driverPhone'), value: phone && formatPhone(phone) },
+    {
+      label: t('documents.driverVehicle'),
+      value: joinDetails(booking.driver_vehicle, booking.driver_plate),
+    },
+  ]);
+}
