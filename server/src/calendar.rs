@@ -1,8 +1,10 @@
 //! Calendar months, and the instants at which calendar days start in a time zone.
+//!
+//! The instants are UTC, as `NaiveDateTime`, ready to bind.
 
 use std::ops::{Range, RangeInclusive};
 
-use chrono::{DateTime, Datelike, Days, Months, NaiveDate, NaiveTime, TimeDelta, Utc};
+use chrono::{Datelike, Days, Months, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta};
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
 
@@ -16,18 +18,18 @@ pub fn get_default_time_zone() -> Tz {
 
 /// Where a daylight saving change skips midnight, the day starts when the gap ends. Where it
 /// repeats midnight, the day starts at the first one.
-pub fn get_start_of_day(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
+pub fn get_start_of_day(date: NaiveDate, time_zone: Tz) -> NaiveDateTime {
     let mut local_time = date.and_time(NaiveTime::MIN);
     loop {
         match local_time.and_local_timezone(time_zone).earliest() {
-            Some(instant) => return instant.to_utc(),
+            Some(instant) => return instant.naive_utc(),
             None => local_time += TimeDelta::minutes(15),
         }
     }
 }
 
 /// The exclusive end of `date`.
-pub fn get_end_of_day(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
+pub fn get_end_of_day(date: NaiveDate, time_zone: Tz) -> NaiveDateTime {
     get_start_of_day(date + Days::new(1), time_zone)
 }
 
@@ -51,7 +53,7 @@ impl Month {
         self.first_day..self.first_day + Months::new(1)
     }
 
-    pub fn get_instants(self, time_zone: Tz) -> Range<DateTime<Utc>> {
+    pub fn get_instants(self, time_zone: Tz) -> Range<NaiveDateTime> {
         let dates = self.get_dates();
         get_start_of_day(dates.start, time_zone)..get_start_of_day(dates.end, time_zone)
     }

@@ -1,3 +1,8 @@
+//! The connection pool, and helpers for MySQL and MariaDB alike.
+//!
+//! Bind an instant that comes from a request with `naive_utc()`: SQLx sends `DateTime<Utc>` as a
+//! `TIMESTAMP`, which MariaDB limits to the years 1970 to 2038.
+
 use std::time::Duration;
 
 use sqlx::{

@@ -1,7 +1,7 @@
 //! Reads bookings. The statement is built at run time, so that it holds only the conditions in
 //! use and names the index that serves them in list order.
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::{Encode, MySql, MySqlConnection, QueryBuilder, Type};
 use utoipa::ToSchema;
@@ -64,8 +64,9 @@ pub struct BookingSelection {
     pub status: Option<BookingStatus>,
     pub excluded_status: Option<BookingStatus>,
     pub has_balance_due: Option<bool>,
-    pub pickup_from: Option<DateTime<Utc>>,
-    pub pickup_before: Option<DateTime<Utc>>,
+    /// UTC, like `pickup_before`.
+    pub pickup_from: Option<NaiveDateTime>,
+    pub pickup_before: Option<NaiveDateTime>,
     pub search_pattern: Option<String>,
     pub order: SortOrder,
     pub after: Option<PickupKey>,
@@ -142,8 +143,12 @@ impl BookingSelection {
             SortOrder::Desc => ("<", "DESC"),
         };
         if let Some(key) = &self.after {
-            query.push(format_args!(" AND b.pickup_at {operator}= ")).push_bind(key.pickup_at);
-            query.push(format_args!(" AND (b.pickup_at {operator} ")).push_bind(key.pickup_at);
+            query
+                .push(format_args!(" AND b.pickup_at {operator}= "))
+                .push_bind(key.pickup_at.naive_utc());
+            query
+                .push(format_args!(" AND (b.pickup_at {operator} "))
+                .push_bind(key.pickup_at.naive_utc());
             query.push(format_args!(" OR b.id {operator} ")).push_bind(key.id);
             query.push(")");
         }

@@ -48,7 +48,7 @@ pub async fn list_expenses_after(
     select_expenses!(
         "WHERE e.company_id = ? AND e.spent_at <= ? AND (e.spent_at, e.created_at, e.id) < (?, ?, ?)
          ORDER BY e.spent_at DESC, e.created_at DESC, e.id DESC LIMIT ?",
-        company_id, after.date, after.date, after.created_at, after.id, row_count,
+        company_id, after.date, after.date, after.created_at.naive_utc(), after.id, row_count,
     )
     .fetch_all(pool)
     .await

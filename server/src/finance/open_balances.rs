@@ -82,7 +82,7 @@ pub async fn list_open_balances(
         search.build_phone_pattern(),
         is_first_page,
         after.is_upcoming_only,
-        after.oldest_pickup_at,
+        after.oldest_pickup_at.naive_utc(),
         after.client_id,
         page.get_fetch_count(),
     )

@@ -111,10 +111,10 @@ pub async fn list_transactions(
          LEFT JOIN clients c ON c.id = b.client_id
          ORDER BY t.transaction_date DESC, t.created_at DESC, t.id DESC",
         // Payments
-        has_payments, company_id, dates.start, dates.end, after.date, after.date, after.created_at, after.id,
+        has_payments, company_id, dates.start, dates.end, after.date, after.date, after.created_at.naive_utc(), after.id,
         filter.method.is_none(), filter.method, row_count,
         // Expenses
-        has_expenses, company_id, dates.start, dates.end, after.date, after.date, after.created_at, after.id, row_count,
+        has_expenses, company_id, dates.start, dates.end, after.date, after.date, after.created_at.naive_utc(), after.id, row_count,
         // Merged page
         row_count,
     )

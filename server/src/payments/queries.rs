@@ -102,7 +102,7 @@ pub async fn filter_payments(
                 batch_id.is_none(),
                 batch_id,
                 after.date,
-                after.created_at,
+                after.created_at.naive_utc(),
                 after.id,
                 row_count,
             )
@@ -118,7 +118,7 @@ pub async fn filter_payments(
                 company_id,
                 batch_id,
                 after.date,
-                after.created_at,
+                after.created_at.naive_utc(),
                 after.id,
                 row_count,
             )
@@ -134,7 +134,7 @@ pub async fn filter_payments(
                 company_id,
                 after.date,
                 after.date,
-                after.created_at,
+                after.created_at.naive_utc(),
                 after.id,
                 row_count,
             )

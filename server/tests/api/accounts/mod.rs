@@ -1,0 +1,5 @@
+mod deletion;
+mod passwords;
+mod sessions;
+mod signup;
+mod throttling;

@@ -1,0 +1,4 @@
+mod listing;
+mod mileage;
+mod records;
+mod status;

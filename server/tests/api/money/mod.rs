@@ -1,0 +1,12 @@
+mod batches;
+mod concurrency;
+mod corrections;
+mod expenses;
+mod open_balances;
+mod payments;
+mod property;
+mod reference_model;
+mod time_zones;
+mod totals;
+mod transactions;
+mod worked_month;
