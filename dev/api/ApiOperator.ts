@@ -89,6 +89,11 @@ export class ApiOperator extends ApiUser {
     );
   }
 
+  async listPayments(bookingId: string): Promise<Schemas['Payment'][]> {
+    const params = { query: { booking_id: bookingId } };
+    return (await getData(this.api.GET('/payments', { params }))).items;
+  }
+
   voidPayment(paymentId: string): Promise<Schemas['Payment']> {
     return getData(this.api.DELETE('/payments/{id}', { params: { path: { id: paymentId } } }));
   }
