@@ -2,15 +2,16 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { radii, spacing } from '@/constants/theme';
-import { createUseStyles } from '@/hooks/useTheme';
+import { createUseStyles, useTheme } from '@/hooks/useTheme';
 
 import type { TabParamList } from './types';
 
@@ -25,6 +26,7 @@ const tabIcons = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
@@ -32,6 +34,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.7]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.pill}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
@@ -71,6 +78,7 @@ const useStyles = createUseStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   pill: {
     flexDirection: 'row',
     padding: spacing.xs,
@@ -82,7 +90,7 @@ const useStyles = createUseStyles((colors) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: 48,
+    minWidth: '19%',
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',

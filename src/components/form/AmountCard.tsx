@@ -13,6 +13,7 @@ import { FieldError } from './FieldFrame';
 import type { FieldProps } from './types';
 
 const SYMBOL_SCALE = 0.6;
+const SYMBOL_BASELINE_OFFSET = 0.35;
 const CURSOR_WIDTH = 8;
 
 interface AmountCardProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
@@ -52,7 +53,10 @@ export function AmountCard<Values extends FieldValues, Output>({
           variant="title"
           color="textTertiary"
           allowFontScaling={false}
-          style={{ fontSize: fontSize * SYMBOL_SCALE }}
+          style={{
+            fontSize: fontSize * SYMBOL_SCALE,
+            marginTop: fontSize * SYMBOL_BASELINE_OFFSET,
+          }}
         >
           {CURRENCY_SYMBOL}
         </AppText>

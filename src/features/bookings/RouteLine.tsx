@@ -40,6 +40,13 @@ const useStyles = createUseStyles((colors) => ({
   rail: { alignItems: 'center', paddingTop: 8 },
   dot: { width: 9, height: 9, borderRadius: 5, borderWidth: 2, borderColor: colors.primary },
   filledDot: { backgroundColor: colors.primary },
-  connector: { flex: 1, width: 1, marginTop: 2, marginBottom: -6, backgroundColor: colors.border },
+  connector: {
+    flex: 1,
+    width: 1,
+    marginTop: 2,
+    marginBottom: -6,
+    backgroundColor: colors.textTertiary,
+    opacity: 0.4,
+  },
   address: { flex: 1, paddingVertical: 2 },
 }));

@@ -3,14 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { NoBookings } from '@/features/bookings/NoBookings';
-import { StatusBadge } from '@/features/bookings/StatusBadge';
-import { PickupTime } from '@/features/bookings/TripCard';
 import { formatShortDate } from '@/utils/dates';
 
 import type { DatedDashboard } from './queries';
+import { TodayBookingRow } from './TodayBookingRow';
 
 interface TodayBookingsProps {
   dashboard: DatedDashboard;
@@ -41,16 +39,7 @@ export function TodayBookings({ dashboard, isCurrent }: TodayBookingsProps): Rea
       ) : (
         <RowGroup>
           {dashboard.today_bookings.map((booking) => (
-            <ListRow
-              key={booking.id}
-              leading={<PickupTime pickupAt={booking.pickup_at} />}
-              title={booking.client_name}
-              subtitle={`${booking.pickup_address} → ${booking.dropoff_address}`}
-              subtitleLineCount={1}
-              trailing={<StatusBadge status={booking.status} />}
-              hasChevron={false}
-              onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
-            />
+            <TodayBookingRow key={booking.id} booking={booking} />
           ))}
         </RowGroup>
       )}

@@ -58,7 +58,7 @@ export function AllocationRow({
           style={styles.amount}
         >
           <Row gap="xs">
-            <Icon name="pencil" size={12} color="textTertiary" />
+            <Icon name="create-outline" size={14} color="textTertiary" />
             <Amount cents={cents} color="success" />
           </Row>
           <AppText variant="caption" color="textTertiary">
