@@ -43,17 +43,17 @@ function TermsForm({ company }: { company: Company }): ReactElement {
   const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(termsSchema),
-    defaultValues: { contract_terms: getContractTerms(company) },
+    // The text follows the server until the operator edits it.
+    values: { contract_terms: getContractTerms(company) },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { control, formState } = form;
-  const { isDirty } = formState;
   const isStandard = useWatch({ control, name: 'contract_terms' }) === getStandardTerms();
   const termsKind = isStandard ? 'standard' : 'custom';
-  const allowExit = useDiscardGuard(isDirty);
+  const allowExit = useDiscardGuard(formState.isDirty);
   const update = useCompanyUpdate();
   const submit = useSubmit(form, async (fields) => {
-    // Unedited text may be older than the terms that another phone has saved since.
-    await update.mutateAsync(isDirty ? fields : {});
+    await update.mutateAsync(fields);
     showSuccess(t('company.terms.saved'));
     allowExit();
     navigation.goBack();

@@ -68,8 +68,8 @@ function DriverOptions({ selectedId, onSelect, onDismiss }: DriverPickerSheetPro
             leading={<Avatar name={name} tone="progress" />}
             title={name}
             subtitle={joinDetails(
-              vehicle,
               plate,
+              vehicle,
               getLicenceStatus(licenceExpiry, today) === 'expired' &&
                 t('drivers.licenceStatuses.expired'),
             )}

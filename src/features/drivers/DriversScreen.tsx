@@ -61,7 +61,8 @@ export function DriversScreen({ navigation }: StackScreenProps<'Drivers'>): Reac
           <ListRow
             leading={<Avatar name={driver.name} tone={driver.active ? 'progress' : 'neutral'} />}
             title={driver.name}
-            subtitle={joinDetails(driver.vehicle, driver.plate)}
+            subtitle={joinDetails(driver.plate, driver.vehicle)}
+            subtitleLineCount={1}
             trailing={<AttentionBadge driver={driver} today={today} />}
             onPress={() => navigation.navigate('DriverDetail', { driverId: driver.id })}
           />

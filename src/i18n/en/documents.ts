@@ -1,5 +1,5 @@
 export const documents = {
-  shareDetails: 'Share details',
+  shareDetails: 'Share\ndetails',
   generationFailed: "The PDF couldn't be created. Try again.",
   shareFailed: "The PDF couldn't be shared. Try again.",
   uploadFailed:
@@ -14,7 +14,7 @@ export const documents = {
   responsibility:
     'The provider, {{company}}, is solely responsible for this service. Trajeto only keeps records: it does not carry passengers, broker trips or set prices.',
   voucher: {
-    generate: 'Generate voucher',
+    generate: 'Generate\nvoucher',
     title: 'Booking voucher',
     fileName: 'Voucher',
     driverSection: 'Who will drive you',
@@ -22,7 +22,7 @@ export const documents = {
       "Connect to generate this voucher. Your company's details aren't on this phone yet.",
   },
   contract: {
-    generate: 'Generate contract',
+    generate: 'Generate\ncontract',
     title: 'Transfer contract',
     fileName: 'Contract',
     unavailableOffline:

@@ -29,6 +29,7 @@ export const drivers = {
   },
   licenceExpiryValue: 'Until {{date}}',
   plateValue: 'Plate {{plate}}',
+  call: 'Call driver',
   access: {
     title: 'App access',
     notInvited: {

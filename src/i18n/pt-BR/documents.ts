@@ -2,7 +2,7 @@ import type { documents as english } from '../en/documents';
 import type { Translation } from '../types';
 
 export const documents: Translation<typeof english> = {
-  shareDetails: 'Enviar detalhes',
+  shareDetails: 'Enviar\ndetalhes',
   generationFailed: 'Não foi possível criar o PDF. Tente de novo.',
   shareFailed: 'Não foi possível compartilhar o PDF. Tente de novo.',
   uploadFailed:
@@ -17,7 +17,7 @@ export const documents: Translation<typeof english> = {
   responsibility:
     'O prestador, {{company}}, é o único responsável por este serviço. O Trajeto apenas organiza registros: não transporta passageiros, não intermedeia viagens nem define preços.',
   voucher: {
-    generate: 'Gerar voucher',
+    generate: 'Gerar\nvoucher',
     title: 'Voucher de reserva',
     fileName: 'Voucher',
     driverSection: 'Quem vai levar você',
@@ -25,7 +25,7 @@ export const documents: Translation<typeof english> = {
       'Conecte-se para gerar o voucher. Os dados da empresa ainda não estão neste celular.',
   },
   contract: {
-    generate: 'Gerar contrato',
+    generate: 'Gerar\ncontrato',
     title: 'Contrato de transfer',
     fileName: 'Contrato',
     unavailableOffline:

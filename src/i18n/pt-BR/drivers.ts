@@ -28,6 +28,7 @@ export const drivers: Translation<typeof english> = {
   licenceStatuses: { valid: 'CNH válida', expiring: 'CNH a vencer', expired: 'CNH vencida' },
   licenceExpiryValue: 'Até {{date}}',
   plateValue: 'Placa {{plate}}',
+  call: 'Ligar para o motorista',
   access: {
     title: 'Acesso ao app',
     notInvited: {

@@ -19,6 +19,8 @@ import {
   type DocumentData,
 } from './layout';
 
+const NUMBERED_CLAUSE = /^(\d+(?:\.\d+)*[.)])\s+(.+)$/;
+
 export interface ContractData extends DocumentData {
   booking: BookingDetail;
   client: Client;
@@ -109,13 +111,40 @@ function renderSignature(name: string, roleLabel: string): Html {
   </div>`;
 }
 
-export function renderContract(data: ContractData): string {
+function renderClause(line: string): Html {
+  const [, number, text = line] = NUMBERED_CLAUSE.exec(line) ?? [];
+  return html`<p class="clause">${number && html`<b>${number}</b>`} <span>${text}</span></p>`;
+}
+
+/**
+ * Starts on a new page unless it fits on the current one. The last clause stays with the
+ * signatures, so that they never stand on a page without any of the terms.
+ */
+function renderAgreement(data: ContractData): Html {
   const { company, booking, client } = data;
   const clauses = getContractTerms(company)
     .split('\n')
-    .filter((line) => line.trim() !== '')
-    .map((line) => html`<p class="clause">${line}</p>`);
-  // The acceptance sentence stays with the signatures, so that they never stand on a page alone.
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .map(renderClause);
+  return html`<div class="unbroken">
+    <h2>${t('documents.contract.terms')}</h2>
+    ${clauses.slice(0, -1)}
+    <div class="unbroken">
+      ${clauses.at(-1)}
+      <h2>${t('documents.contract.signatures')}</h2>
+      <p>${t('documents.contract.acceptance', { code: booking.code })}</p>
+      <div class="signatures">
+        ${renderSignature(company.name, t('documents.contract.provider'))}
+        ${renderSignature(client.name, t('documents.contract.client'))}
+      </div>
+      ${renderFooter(data)}
+    </div>
+  </div>`;
+}
+
+export function renderContract(data: ContractData): string {
+  const { booking } = data;
   const content = html`
     <h2>${t('documents.contract.parties')}</h2>
     ${renderParties(data)}
@@ -127,20 +156,7 @@ export function renderContract(data: ContractData): string {
     </div>
 
     <h2>${t('documents.contract.priceSection')}</h2>
-    ${renderPayments(data)}
-
-    <h2>${t('documents.contract.terms')}</h2>
-    ${clauses}
-
-    <div class="unbroken">
-      <h2>${t('documents.contract.signatures')}</h2>
-      <p class="clause">${t('documents.contract.acceptance', { code: booking.code })}</p>
-      <div class="signatures">
-        ${renderSignature(company.name, t('documents.contract.provider'))}
-        ${renderSignature(client.name, t('documents.contract.client'))}
-      </div>
-      ${renderFooter(data)}
-    </div>
+    ${renderPayments(data)} ${renderAgreement(data)}
   `;
   return renderDocument('contract', data, content);
 }

@@ -5,8 +5,12 @@ import type { Html } from './html';
 const { colors } = lightTheme;
 
 // All text is dark, so a document stays readable where the print engine drops backgrounds.
+// Nothing is positioned: a PDF's reading order puts positioned text after the rest of its page.
 const css = `
-@page { size: A4; margin: 14mm; }
+@page {
+  size: A4; margin: 14mm;
+  @bottom-right { content: counter(page) ' / ' counter(pages); color: ${colors.textTertiary}; font: 8pt ${printFontFamily}; }
+}
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
   color: ${colors.text}; font: 10pt/1.45 ${printFontFamily}; font-variant-ligatures: none;
@@ -16,7 +20,7 @@ h2, .label, th {
   color: ${colors.textTertiary}; font-size: 7.5pt; font-weight: 700; letter-spacing: 0.05em;
   text-transform: uppercase;
 }
-h2 { margin: 16pt 0 6pt; color: ${colors.accent}; font-size: 8.5pt; break-after: avoid; }
+h2 { margin: 20pt 0 8pt; color: ${colors.accent}; font-size: 8.5pt; break-after: avoid; }
 .muted { color: ${colors.textSecondary}; font-size: 9pt; }
 .value { font-size: 11pt; font-weight: 600; }
 .unbroken, header, tr, footer { break-inside: avoid; }
@@ -40,23 +44,24 @@ h1 { color: ${colors.accent}; font-size: 9pt; letter-spacing: 0.05em; text-trans
 .columns + .columns { border-top: 1pt solid ${colors.border}; }
 .columns > .schedule { flex: 0 0 33.3%; background: ${colors.accentTint}; }
 .time { color: ${colors.accent}; font-size: 26pt; font-weight: 800; line-height: 1.15; }
-.stop { position: relative; padding-left: 18pt; }
+.stop { margin-left: 4pt; padding-left: 14pt; border-left: 1pt solid transparent; }
 .stop::before {
-  content: ''; position: absolute; top: 1pt; left: 0; width: 6pt; height: 6pt;
-  border: 1.5pt solid ${colors.primary}; border-radius: 50%;
+  content: ''; float: left; width: 6pt; height: 6pt; margin-left: -19pt;
+  border: 1.5pt solid ${colors.primary}; border-radius: 50%; background: ${colors.surface};
 }
-.pickup { padding-bottom: 10pt; }
-.pickup::after { content: ''; position: absolute; top: 12pt; bottom: 1pt; left: 4pt; border-left: 1pt solid ${colors.expenseBar}; }
+.pickup { padding-bottom: 10pt; border-color: ${colors.expenseBar}; }
 .dropoff::before { background: ${colors.primary}; }
 .facts { display: flex; }
-.facts > * { flex: 0 0 33.3%; padding: 10pt 0 10pt 14pt; }
+.facts > * { flex: 0 0 33.3%; padding: 10pt 6pt 10pt 14pt; }
 .card > * + .facts { border-top: 1pt solid ${colors.border}; }
 
-.voucher h2 { margin-top: 24pt; }
+.voucher h2 { margin-top: 30pt; }
 .voucher .columns > * { padding-top: 18pt; padding-bottom: 18pt; }
 .voucher .facts > * { padding-top: 14pt; padding-bottom: 14pt; }
 .voucher .time { font-size: 36pt; }
-.voucher .stop .value { font-size: 13pt; }
+.voucher .value { font-size: 12pt; }
+.voucher .stop .value { font-size: 14pt; }
+.voucher .pickup { padding-bottom: 18pt; }
 .client-name { font-size: 22pt; font-weight: 800; line-height: 1.2; }
 .voucher footer { margin-top: 32pt; }
 
@@ -67,13 +72,14 @@ table { width: 100%; margin-top: 6pt; border-collapse: collapse; }
 th, td { width: 33.3%; padding: 4pt 14pt; border-bottom: 1pt solid ${colors.border}; text-align: left; }
 th:last-child, td:last-child { text-align: right; white-space: nowrap; }
 .payment-note { margin-top: 6pt; }
-.clause { margin-bottom: 4pt; font-size: 9.5pt; orphans: 2; widows: 2; }
+.clause { display: flex; margin-bottom: 7pt; }
+.clause b { flex: none; min-width: 22pt; padding-right: 4pt; }
 .signatures { display: flex; gap: 32pt; padding-top: 44pt; }
 .signatures > * { flex: 1; padding-top: 4pt; border-top: 1pt solid ${colors.textSecondary}; text-align: center; }
 
 footer {
   margin-top: 18pt; padding-top: 8pt; border-top: 1pt solid ${colors.border};
-  color: ${colors.textSecondary}; font-size: 8pt;
+  color: ${colors.textSecondary}; font-size: 8.5pt;
 }
 `;
 
