@@ -7,12 +7,19 @@ import { Row } from '../Layout';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './types';
 
+interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  options: Option<string>[];
+  /** Limits a line to three chips, for options that never fit on one line. */
+  isGrid?: boolean;
+}
+
 export function ChoiceField<Values extends FieldValues, Output>({
   control,
   name,
   options,
+  isGrid = false,
   ...labelProps
-}: FieldProps<Values, Output> & { options: Option<string>[] }): ReactElement {
+}: ChoiceFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame error={fieldState.error?.message} {...labelProps}>
@@ -23,7 +30,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
             label={label}
             isSelected={value === field.value}
             onPress={() => field.onChange(value)}
-            style={styles.chip}
+            style={[styles.chip, isGrid && styles.gridChip]}
           />
         ))}
       </Row>
@@ -34,4 +41,5 @@ export function ChoiceField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   options: { gap: 6 },
   chip: { flexGrow: 1 },
+  gridChip: { minWidth: '29%' },
 });
