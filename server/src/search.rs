@@ -14,6 +14,10 @@ pub struct SearchQuery {
 }
 
 impl SearchQuery {
+    pub fn get_text(&self) -> Option<&str> {
+        self.search.as_deref()
+    }
+
     /// A pattern for `LIKE ? ESCAPE '!'`. The column's collation ignores case and accents.
     pub fn build_text_pattern(&self) -> Option<String> {
         let text = self.search.as_ref()?;

@@ -3,6 +3,7 @@ mod lock;
 mod mileage;
 mod model;
 mod read;
+mod search;
 mod selection;
 mod status;
 mod status_change;

@@ -13,6 +13,7 @@ use super::{
         BookingDetail, BookingForRole, BookingPage, BookingPageForRole, DriverBooking,
         DriverBookingPage,
     },
+    search::BookingSearch,
     selection::{PickupKey, load_booking_row},
 };
 use crate::{
@@ -68,19 +69,24 @@ pub async fn list_bookings(
     {
         return Err(ApiError::PeriodOrder { start_date, end_date });
     }
-    let selection = BookingSelection {
+    let mut selection = BookingSelection {
         client_id: filter.client_id,
         driver_id: member.driver_id,
         status: filter.status,
         has_balance_due: filter.has_balance_due,
         pickup_from: filter.start_date.map(|date| get_start_of_day(date, filter.time_zone)),
         pickup_before: filter.end_date.map(|date| get_end_of_day(date, filter.time_zone)),
-        search_pattern: search.build_text_pattern(),
+        search: BookingSearch::new(&search),
         order: filter.order.unwrap_or_default(),
         after: page.decode_cursor()?,
         ..Default::default()
     };
     let mut connection = state.pool.acquire().await?;
+    if let Some(search) = &selection.search
+        && selection.spans_history()
+    {
+        selection.ids = search.find_candidate_ids(&mut connection, member.company_id).await?;
+    }
     let mut rows =
         selection.fetch_rows(&mut connection, member.company_id, page.get_fetch_count()).await?;
     let next_cursor = page

@@ -7,7 +7,7 @@ use sqlx::{Encode, MySql, MySqlConnection, QueryBuilder, Type};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{BookingStatus, input::BookingFields};
+use super::{BookingStatus, input::BookingFields, search::BookingSearch};
 use crate::{
     error::{ApiError, ApiResult},
     http::normalize,
@@ -58,7 +58,7 @@ pub struct PickupKey {
 /// Conditions on a company's bookings. `None` matches every booking.
 #[derive(Default)]
 pub struct BookingSelection {
-    pub id: Option<Uuid>,
+    pub ids: Option<Vec<Uuid>>,
     pub client_id: Option<Uuid>,
     pub driver_id: Option<Uuid>,
     pub status: Option<BookingStatus>,
@@ -67,7 +67,7 @@ pub struct BookingSelection {
     /// UTC, like `pickup_before`.
     pub pickup_from: Option<NaiveDateTime>,
     pub pickup_before: Option<NaiveDateTime>,
-    pub search_pattern: Option<String>,
+    pub search: Option<BookingSearch>,
     pub order: SortOrder,
     pub after: Option<PickupKey>,
 }
@@ -92,7 +92,15 @@ impl BookingSelection {
         self.push_conditions(&mut query);
         self.push_order(&mut query);
         query.push(" LIMIT ").push_bind(row_count);
-        query.build_query_as().fetch_all(connection).await
+        // Each length of `ids` is a different statement, and would crowd the statement cache.
+        let is_reusable = self.ids.as_ref().is_none_or(|ids| ids.len() <= 1);
+        query.build_query_as().persistent(is_reusable).fetch_all(connection).await
+    }
+
+    /// Whether a scan would cover bookings of every age, not only open ones or one period's.
+    pub fn spans_history(&self) -> bool {
+        self.has_balance_due != Some(true)
+            && (self.pickup_from.is_none() || self.pickup_before.is_none())
     }
 
     /// Prefers the conditions whose matches do not accumulate with history.
@@ -102,7 +110,7 @@ impl BookingSelection {
             self.status,
             Some(BookingStatus::Scheduled | BookingStatus::Confirmed | BookingStatus::InProgress)
         );
-        if self.id.is_some() {
+        if self.ids.is_some() {
             "PRIMARY"
         } else if is_open_only && self.client_id.is_some() {
             "bookings_by_client_balance"
@@ -122,7 +130,14 @@ impl BookingSelection {
     }
 
     fn push_conditions(&self, query: &mut QueryBuilder<MySql>) {
-        push_condition(query, "b.id =", self.id);
+        if let Some(ids) = &self.ids {
+            // NULL matches nothing, and keeps an empty list valid.
+            query.push(" AND b.id IN (NULL");
+            for id in ids {
+                query.push(", ").push_bind(id);
+            }
+            query.push(")");
+        }
         push_condition(query, "b.client_id =", self.client_id);
         push_condition(query, "b.driver_id =", self.driver_id);
         push_condition(query, "b.status =", self.status);
@@ -130,10 +145,11 @@ impl BookingSelection {
         push_condition(query, "b.has_balance_due =", self.has_balance_due);
         push_condition(query, "b.pickup_at >=", self.pickup_from);
         push_condition(query, "b.pickup_at <", self.pickup_before);
-        if let Some(pattern) = &self.search_pattern {
-            query.push(" AND (c.name LIKE ").push_bind(pattern);
-            query.push(" ESCAPE '!' OR b.code LIKE ").push_bind(pattern);
-            query.push(" ESCAPE '!')");
+        if let Some(search) = &self.search {
+            query.push(" AND (c.name LIKE ").push_bind(&search.name_pattern);
+            query.push(" ESCAPE '!' OR b.code = ").push_bind(&search.code);
+            query.push(" OR b.code LIKE ").push_bind(&search.code_pattern);
+            query.push(")");
         }
     }
 
@@ -171,7 +187,7 @@ pub async fn find_booking_row(
     company_id: Uuid,
     id: Uuid,
 ) -> sqlx::Result<Option<BookingRow>> {
-    let selection = BookingSelection { id: Some(id), ..Default::default() };
+    let selection = BookingSelection { ids: Some(vec![id]), ..Default::default() };
     Ok(selection.fetch_rows(connection, company_id, 1).await?.pop())
 }
 

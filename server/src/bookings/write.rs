@@ -9,6 +9,7 @@ use super::{
     lock_booking,
     model::BookingDetail,
     read::load_booking_detail,
+    search::format_code,
     selection::{find_booking_row, load_booking_row},
     status::insert_status_event,
 };
@@ -129,7 +130,7 @@ async fn allocate_code(connection: &mut MySqlConnection, company_id: Uuid) -> sq
     )
     .execute(connection)
     .await?;
-    Ok(format!("TR-{:04}", result.last_insert_id()))
+    Ok(format_code(&result.last_insert_id().to_string()))
 }
 
 async fn insert_booking(

@@ -86,10 +86,18 @@ pub enum ApiError {
     PingRejected(String),
 }
 
-/// MySQL and MariaDB error numbers after which the same request can succeed: too many
-/// connections, server shutdown, lock wait timeout, deadlock, query interrupted, connection
-/// killed, and idle connection closed.
-const TRANSIENT_ERROR_NUMBERS: [u16; 7] = [1040, 1053, 1205, 1213, 1317, 1927, 4031];
+/// MySQL and MariaDB errors after which a retry gets a definite answer.
+const TRANSIENT_ERROR_NUMBERS: [u16; 9] = [
+    1040, // Too many connections
+    1053, // Server shutdown
+    1205, // Lock wait timeout
+    1213, // Deadlock
+    1317, // Query interrupted
+    1451, // A row gained a reference while its account was being deleted
+    1452, // The account was deleted after the session check
+    1927, // Connection killed
+    4031, // Idle connection closed
+];
 
 fn is_transient(error: &sqlx::Error) -> bool {
     match error {

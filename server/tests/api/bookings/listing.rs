@@ -60,15 +60,28 @@ async fn search_matches_client_name_or_code(pool: MySqlPool) {
     let first = operator.create_booking(json!({ "client_id": client_id })).await;
     let second = operator.create_booking(json!({})).await;
 
-    for (search, expected) in
-        [("joao", json!([first])), ("tr-0002", json!([second])), ("%25", json!([]))]
-    {
-        assert_eq!(
-            operator.list_field(&format!("/bookings?search={search}"), "id").await,
-            expected,
-            "{search}"
-        );
+    for filter in ["order=asc", "has_balance_due=true"] {
+        for (search, expected) in [
+            ("joao", json!([first])),
+            ("tr-0002", json!([second])),
+            ("2", json!([second])),
+            ("TR 00", json!([first, second])),
+            ("%25", json!([])),
+        ] {
+            let path = format!("/bookings?{filter}&search={search}");
+            assert_eq!(operator.list_field(&path, "id").await, expected, "{path}");
+        }
     }
+}
+
+#[sqlx::test]
+async fn search_with_hundreds_of_matches_lists_them_all(pool: MySqlPool) {
+    let (_app, operator) = start_operator(pool).await;
+    let ids = operator.create_bookings::<510>().await;
+
+    let listed = operator.list_field_of_all_pages("/bookings?search=ana&limit=200", "id").await;
+
+    assert_eq!(listed, json!(ids.as_slice()));
 }
 
 #[sqlx::test]
