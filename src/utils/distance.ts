@@ -23,6 +23,10 @@ export function formatKilometres(kilometres: number): string {
   return kilometres.toLocaleString(getLanguage(), { maximumFractionDigits: 1 });
 }
 
+export function formatOptionalKilometres(kilometres: number | null | undefined): string {
+  return typeof kilometres === 'number' ? formatKilometres(kilometres) : '';
+}
+
 export function formatDistance(kilometres: number): string {
   return `${formatKilometres(kilometres)} km`;
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import type { Booking, Schemas } from '@/api/types';
 import { formatTime, getToday, toCalendarDate } from '@/utils/dates';
-import { formatKilometres } from '@/utils/distance';
+import { formatOptionalKilometres } from '@/utils/distance';
 import {
   optionalDistance,
   optionalOdometer,
@@ -60,10 +60,6 @@ export type BookingFields = z.output<typeof bookingSchema>;
 
 function hasOdometerReading(readings: Pick<Booking, 'odometer_start' | 'odometer_end'>): boolean {
   return readings.odometer_start !== null || readings.odometer_end !== null;
-}
-
-function formatOptionalKilometres(kilometres: number | null | undefined): string {
-  return typeof kilometres === 'number' ? formatKilometres(kilometres) : '';
 }
 
 /** The form's text for an existing booking, or for the parts known of a new one. */
