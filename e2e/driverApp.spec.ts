@@ -166,3 +166,16 @@ test('a trip that is cancelled while open loses its button', async ({ page, devi
   await expect(getVisibleText(page, 'Trip cancelled')).toBeVisible();
   await expect(getButton(page, 'Start trip')).toBeHidden();
 });
+
+test('a trip that the operator started takes both readings', async ({ page, device, operator }) => {
+  const { driver, booking } = await assignTrip(operator);
+  await operator.changeStatus(booking.id, 'in_progress');
+  await device.openApp(driver);
+  await pressButton(page, 'Open trip');
+
+  await fillFields(page, { 'Start odometer': '12000' });
+  await finishTrip(page, '12085');
+
+  await expect(getVisibleText(page, 'Trip completed')).toBeVisible();
+  await expect(getFigure(page, 'trip-distance')).toContainText('85 km');
+});

@@ -76,7 +76,7 @@ test(
 
     await startNextTrip(driverDevice.page);
 
-    await expect(getVisibleText(driverDevice.page, 'Location not shared').last()).toBeVisible();
+    await expect(getVisibleText(driverDevice.page, 'Location not shared')).toBeVisible();
     await expect(getButton(page, /^Status: In progress/)).toBeVisible();
     await expect(getVisibleText(page, "Waiting for the driver's location")).toBeVisible();
   },
@@ -107,6 +107,23 @@ test('with tracking off, a trip starts without a prompt', async ({ page, device,
   await startNextTrip(page);
 
   expect((await device.readPreviewState()).locationPromptCount).toBe(0);
+});
+
+test('a trip is tracked even if the screen cannot be kept on', async ({
+  page,
+  device,
+  operator,
+}) => {
+  await page.addInitScript(() => {
+    navigator.wakeLock.request = () => Promise.reject(new Error('The wake lock was refused.'));
+  });
+  await device.openApp((await createTrackedTrip(operator)).driver);
+  await waitForFirstPing(device);
+  await pressButton(page, 'Open trip');
+
+  await finishTrip(page, '12085');
+
+  await expect(getVisibleText(page, 'Trip completed')).toBeVisible();
 });
 
 test('pings continue on another tab', async ({ page, device, operator }) => {

@@ -5,8 +5,8 @@ export const UNAUTHORIZED_CLOSE_CODE = 4401;
 export const READY_TIMEOUT_MS = 10_000;
 /** The server sends a heartbeat every 25 s, so this expires after two missed heartbeats. */
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
-export const MIN_RECONNECT_DELAY_MS = 1_000;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+const MIN_RECONNECT_DELAY_MS = 1_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 
 export interface EventHandlers {
   /** The connection is authenticated. Changes made before this call were not delivered. */

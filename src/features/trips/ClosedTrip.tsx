@@ -6,9 +6,8 @@ import { Notice } from '@/components/Notice';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { useAccount } from '@/features/auth/useAccount';
 import { statusTones } from '@/features/bookings/StatusBadge';
-import { formatDistance } from '@/utils/distance';
 
-import { MileageCard } from './MileageCard';
+import { formatOptionalDistance, MileageCard, OdometerReading } from './MileageCard';
 import { getTripHeaderProps } from './tripHeader';
 import { TripOverview } from './TripOverview';
 
@@ -36,9 +35,19 @@ export function ClosedTrip({ trip, dataUpdatedAt, refetch }: ClosedTripProps): R
         <TripOverview trip={trip} />
         {outcome === 'completed' && (
           <MileageCard
-            startKm={trip.odometer_start}
-            endKm={trip.odometer_end}
-            distance={trip.distance_km === null ? '—' : formatDistance(trip.distance_km)}
+            start={
+              <OdometerReading
+                label={t('bookings.fields.odometerStart')}
+                kilometres={trip.odometer_start}
+              />
+            }
+            end={
+              <OdometerReading
+                label={t('bookings.fields.odometerEnd')}
+                kilometres={trip.odometer_end}
+              />
+            }
+            distance={formatOptionalDistance(trip.distance_km)}
           />
         )}
       </ScrollContent>

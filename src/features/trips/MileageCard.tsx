@@ -1,69 +1,74 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { formatDistance } from '@/utils/distance';
 
-interface ReadingProps {
-  label: string;
-  kilometres: number | null;
-  /** Aligns the value with the text of a field beside it. */
-  isBesideField: boolean;
+/** Below this window width, a field beside a reading has no room for seven digits. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+
+function useIsStacked(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width < MIN_SIDE_BY_SIDE_WIDTH * fontScale;
 }
 
-function Reading({ label, kilometres, isBesideField }: ReadingProps): ReactElement {
+export function formatOptionalDistance(kilometres: number | null): string {
+  return kilometres === null ? '—' : formatDistance(kilometres);
+}
+
+interface OdometerReadingProps {
+  label: string;
+  kilometres: number | null;
+  /** Aligns the value with the text of the field that follows it. */
+  isBesideField?: boolean;
+}
+
+export function OdometerReading({
+  label,
+  kilometres,
+  isBesideField,
+}: OdometerReadingProps): ReactElement {
+  const isStacked = useIsStacked();
   return (
     <Column style={styles.reading}>
       <AppText variant="label" color="textTertiary">
         {label}
       </AppText>
-      <View style={isBesideField && styles.fieldHeight}>
-        <AppText variant="heading">
-          {kilometres === null ? '—' : formatDistance(kilometres)}
-        </AppText>
+      <View style={isBesideField && !isStacked && styles.fieldHeight}>
+        <AppText variant="heading">{formatOptionalDistance(kilometres)}</AppText>
       </View>
     </Column>
   );
 }
 
 interface MileageCardProps {
-  startKm: number | null;
-  endKm?: number | null;
-  /** Replaces the end reading while the driver is to enter it. */
-  endField?: ReactNode;
+  /** An `OdometerReading` or a field, as is `end`. */
+  start: ReactElement;
+  end: ReactElement;
+  /** Two fields are too wide to share a line. */
+  hasTwoFields?: boolean;
   distance: string;
 }
 
 export function MileageCard({
-  startKm,
-  endKm = null,
-  endField,
+  start,
+  end,
+  hasTwoFields,
   distance,
 }: MileageCardProps): ReactElement {
   const { t } = useTranslation();
+  const isSideBySide = !useIsStacked() && !hasTwoFields;
   return (
     <Card>
-      <Row wrap gap="lg" align="flex-start" style={styles.readings}>
-        <Reading
-          label={t('bookings.fields.odometerStart')}
-          kilometres={startKm}
-          isBesideField={endField !== undefined}
-        />
-        <View style={styles.end}>
-          {endField ?? (
-            <Reading
-              label={t('bookings.fields.odometerEnd')}
-              kilometres={endKm}
-              isBesideField={false}
-            />
-          )}
-        </View>
-      </Row>
+      <View style={[styles.readings, isSideBySide && styles.sideBySide]}>
+        {start}
+        <Column fill={isSideBySide}>{end}</Column>
+      </View>
       <Divider bold />
       <Row justify="space-between" testID="trip-distance">
         <AppText variant="detail" color="textTertiary">
@@ -76,8 +81,8 @@ export function MileageCard({
 }
 
 const styles = StyleSheet.create({
-  readings: { rowGap: 8 },
+  readings: { gap: spacing.lg },
+  sideBySide: { flexDirection: 'row' },
   reading: { minWidth: '36%', gap: 6 },
   fieldHeight: { minHeight: sizes.input, justifyContent: 'center' },
-  end: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
 });

@@ -27,3 +27,17 @@ it('accepts an end reading equal to the start reading', () => {
 it('accepts an end reading for a trip that has no start reading', () => {
   expect(getEndErrors(null, '85')).toEqual([]);
 });
+
+it('does not send a stored start reading back', () => {
+  const values = { odometer_start: '12,000', odometer_end: '12085' };
+
+  expect(createFinishSchema(12_000).parse(values)).toEqual({ odometer_end: 12_085 });
+});
+
+it('refuses an end reading below a start reading typed with it', () => {
+  const values = { odometer_start: '12000', odometer_end: '11990' };
+
+  expect(createFinishSchema(null).safeParse(values).error?.issues).toMatchObject([
+    { path: ['odometer_end'] },
+  ]);
+});

@@ -17,7 +17,7 @@ export const trips = {
   start: 'Start trip',
   started: 'Trip started',
   startHint: "Read it on the car's dashboard before you leave.",
-  startHintTracked: 'Your location is shared with {{company}} until you finish the trip.',
+  startHintTracked: '{{company}} will see your location from start to finish of the trip.',
   finish: 'Finish trip',
   finished: 'Trip finished',
   odometerRequired: 'Enter the odometer reading',

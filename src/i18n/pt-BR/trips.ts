@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const trips: Translation<typeof english> = {
   trip: 'Viagem',
-  today: 'Minhas viagens de hoje',
+  today: 'Viagens de hoje',
   currentTrip: 'Viagem atual',
   nextTrip: 'Próxima viagem',
   openTrip: 'Abrir viagem',
@@ -20,7 +20,7 @@ export const trips: Translation<typeof english> = {
   start: 'Iniciar viagem',
   started: 'Viagem iniciada',
   startHint: 'Confira no painel do carro antes de sair.',
-  startHintTracked: 'Sua localização fica visível para {{company}} até você finalizar a viagem.',
+  startHintTracked: '{{company}} verá sua localização do início ao fim da viagem.',
   finish: 'Finalizar viagem',
   finished: 'Viagem finalizada',
   odometerRequired: 'Informe o km do painel',
