@@ -62,6 +62,7 @@ function ExpenseForm({ expense, booking }: ExpenseFormOptions): ReactElement {
         label={t('finance.expense.fields.amount')}
       />
       <ChoiceField
+        isGrid
         control={control}
         name="category"
         label={t('finance.expense.fields.category')}

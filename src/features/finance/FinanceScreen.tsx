@@ -17,9 +17,9 @@ import { MonthSelector } from './MonthSelector';
 import { NoTransactions } from './NoTransactions';
 import { OpenBalancesLink } from './OpenBalancesLink';
 import {
+  useAdjacentMonthPrefetch,
   useFinanceSummary,
   useOpenBalances,
-  usePreviousMonthPrefetch,
   useTransactions,
 } from './queries';
 import { ReceivedCard } from './ReceivedCard';
@@ -36,7 +36,7 @@ export function FinanceScreen(): ReactElement {
   const chartQuery = useFinanceSummary(selection.chartEndMonth);
   const transactionsQuery = useTransactions(filter, { keepsPreviousRows: true });
   const openBalancesQuery = useOpenBalances();
-  usePreviousMonthPrefetch(selection.month);
+  useAdjacentMonthPrefetch(selection.month);
   const summary = summaryQuery.data;
 
   function refetchHeader(): Promise<unknown> {

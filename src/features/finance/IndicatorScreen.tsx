@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FilterChips } from '@/components/FilterChips';
 import { QueryFallback } from '@/components/QueryFallback';
-import { Screen } from '@/components/Screen';
+import { Screen, ScrollContent } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { paymentMethods } from '@/features/payments/paymentSchema';
 import type { StackScreenProps } from '@/navigation/types';
 
@@ -27,9 +28,26 @@ export function IndicatorScreen({
     header: summaryQuery.data ? (
       <IndicatorTotal indicator={indicator} summary={summaryQuery.data} method={method} />
     ) : (
-      <QueryFallback query={summaryQuery} skeleton={['summary']} />
+      <Skeleton shapes={['summary']} />
     ),
   };
+
+  function renderContent(): ReactElement {
+    // While the total loads, the list is mounted so that its request runs in parallel.
+    if (!summaryQuery.data && !summaryQuery.isFetching) {
+      return (
+        <ScrollContent>
+          <QueryFallback query={summaryQuery} skeleton={['summary', 'rows']} />
+        </ScrollContent>
+      );
+    }
+    if (indicator === 'receivable' || indicator === 'completedBookings') {
+      return <IndicatorBookings indicator={indicator} month={month} {...headerProps} />;
+    }
+    const filter = { month, transaction_type: transactionTypes[indicator], method };
+    // The key makes another method start at the top of its list.
+    return <IndicatorTransactions key={method} filter={filter} {...headerProps} />;
+  }
 
   return (
     <Screen
@@ -50,16 +68,7 @@ export function IndicatorScreen({
         )
       }
     >
-      {indicator === 'received' || indicator === 'expenses' ? (
-        <IndicatorTransactions
-          // Another method starts at the top of its list.
-          key={method}
-          filter={{ month, transaction_type: transactionTypes[indicator], method }}
-          {...headerProps}
-        />
-      ) : (
-        <IndicatorBookings indicator={indicator} month={month} {...headerProps} />
-      )}
+      {renderContent()}
     </Screen>
   );
 }

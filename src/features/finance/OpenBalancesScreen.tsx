@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { OpenBalancePage } from '@/api/finance';
 import type { OpenBalance } from '@/api/types';
-import { Amount } from '@/components/Amount';
-import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/IconTile';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -18,6 +16,7 @@ import { SummaryCard, SummaryFigure } from '@/components/SummaryCard';
 import { NoBookings } from '@/features/bookings/NoBookings';
 import { useSearch } from '@/hooks/useSearch';
 
+import { CaptionedAmount } from './CaptionedAmount';
 import { describeOpenBalance, hasPastTrips } from './describeOpenBalance';
 import { useOpenBalances } from './queries';
 
@@ -34,7 +33,7 @@ function TotalsCard({ totals }: { totals: OpenBalancePage }): ReactElement {
       cents={totals.total_open_balance_cents}
     >
       <SegmentBar trackColor="summaryTrack" segments={[...parts]} />
-      <Row gap="md" align="flex-end">
+      <Row gap="md" align="flex-start">
         {parts.map(({ name, value, color }) => (
           <SummaryFigure
             key={name}
@@ -60,13 +59,12 @@ function OpenBalanceRow({ balance }: { balance: OpenBalance }): ReactElement {
       title={balance.client_name}
       subtitle={describeOpenBalance(balance)}
       trailing={
-        <Column align="flex-end">
-          <Amount cents={balance.open_balance_cents} />
-          <AppText variant="caption" color="textTertiary">
-            {t('finance.openBalances.bookingCount', { count: balance.open_booking_count })}
-          </AppText>
-        </Column>
+        <CaptionedAmount
+          cents={balance.open_balance_cents}
+          caption={t('finance.openBalances.bookingCount', { count: balance.open_booking_count })}
+        />
       }
+      hasChevron={false}
       onPress={() => navigation.navigate('ClientDetail', { clientId: balance.client_id })}
     />
   );

@@ -3,14 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Transaction } from '@/api/types';
-import { Amount } from '@/components/Amount';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { formatDay } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
+import { formatDate, getRelativeDayName } from '@/utils/dates';
+import { joinDetails, joinLines } from '@/utils/text';
+
+import { CaptionedAmount } from './CaptionedAmount';
 
 interface TransactionRowProps {
   transaction: Transaction;
+}
+
+/** Omits the year, which the screen shows with the month. */
+function formatTransactionDay({ transaction_date: date }: Transaction): string {
+  return getRelativeDayName(date) ?? formatDate(date, 'dayMonth');
 }
 
 function PaymentTransactionRow({ transaction }: TransactionRowProps): ReactElement {
@@ -21,13 +27,18 @@ function PaymentTransactionRow({ transaction }: TransactionRowProps): ReactEleme
     <ListRow
       leading={<IconTile icon="arrow-down" tone="success" />}
       title={transaction.client_name ?? t('payments.payment')}
-      subtitle={joinDetails(
-        formatDay(transaction.transaction_date),
-        method && t(`payments.methods.${method}`),
-        transaction.booking_code,
+      subtitle={joinLines(
+        joinDetails(formatTransactionDay(transaction), method && t(`payments.methods.${method}`)),
         transaction.batch_id && t('payments.batch.label'),
       )}
-      trailing={<Amount isSigned cents={transaction.amount_cents} color="success" />}
+      trailing={
+        <CaptionedAmount
+          isSigned
+          cents={transaction.amount_cents}
+          color="success"
+          caption={transaction.booking_code}
+        />
+      }
       hasChevron={false}
       onPress={() => navigation.navigate('PaymentDetail', { paymentId: id })}
     />
@@ -43,12 +54,10 @@ function ExpenseTransactionRow({ transaction }: TransactionRowProps): ReactEleme
     <ListRow
       leading={<IconTile icon="arrow-up" tone="neutral" />}
       title={description ?? categoryName}
-      subtitle={joinDetails(
-        formatDay(transaction.transaction_date),
-        description && categoryName,
-        transaction.booking_code,
-      )}
-      trailing={<Amount cents={-transaction.amount_cents} />}
+      subtitle={joinDetails(formatTransactionDay(transaction), description && categoryName)}
+      trailing={
+        <CaptionedAmount cents={-transaction.amount_cents} caption={transaction.booking_code} />
+      }
       hasChevron={false}
       onPress={() => navigation.navigate('ExpenseForm', { expenseId: id })}
     />

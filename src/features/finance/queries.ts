@@ -38,10 +38,12 @@ export function useFinanceSummary(month: string): UseQueryResult<FinanceSummary>
   });
 }
 
-export function usePreviousMonthPrefetch(month: string): void {
+export function useAdjacentMonthPrefetch(month: string): void {
   const queryClient = useQueryClient();
   useEffect(() => {
-    void queryClient.prefetchQuery(getSummaryOptions(addMonths(month, -1)));
+    for (const offset of [-1, 1]) {
+      void queryClient.prefetchQuery(getSummaryOptions(addMonths(month, offset)));
+    }
   }, [queryClient, month]);
 }
 

@@ -15,7 +15,7 @@ export const finance = {
   receivedBy: 'Received · {{method}}',
   dateBasis: {
     received: 'Counted by payment date, whenever the trip was. Voided payments are left out.',
-    receivable: "Counted by pickup date: what this month's trips still have to pay.",
+    receivable: "Counted by pickup date: what is still due on the month's trips.",
     expenses: 'Counted by expense date.',
     completedBookings: 'Counted by pickup date: completed trips, each with its price.',
   },

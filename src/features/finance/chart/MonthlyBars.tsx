@@ -50,17 +50,18 @@ export function MonthlyBars({ totals, plotWidth }: MonthlyBarsProps): ReactEleme
           spacing: monthGap,
         },
       ])}
-      width={plotWidth}
+      width={plotWidth - monthGap}
       height={PLOT_HEIGHT}
       barWidth={barWidth}
       barBorderTopLeftRadius={BAR_RADIUS}
       barBorderTopRightRadius={BAR_RADIUS}
-      initialSpacing={monthGap / 2}
+      // The library applies `initialSpacing` in two nested views, so the axis is widened instead.
+      initialSpacing={0}
       endSpacing={0}
       maxValue={axis.maxCents}
       noOfSections={SECTION_COUNT}
       yAxisLabelTexts={axis.labels}
-      yAxisLabelWidth={AXIS_WIDTH}
+      yAxisLabelWidth={AXIS_WIDTH + monthGap / 2}
       yAxisExtraHeight={PLOT_TOP_MARGIN}
       yAxisThickness={0}
       yAxisTextStyle={{ ...typography.tiny, color: colors.textTertiary }}
