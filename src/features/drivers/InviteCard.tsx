@@ -76,16 +76,19 @@ export function InviteCard({ driver }: { driver: Driver }): ReactElement {
     getDriverKey,
   );
 
-  async function inviteAfterConfirmation(): Promise<void> {
-    const isConfirmed =
-      isFirstInvite ||
-      (await requestConfirmation({
-        title: t('drivers.invite.replaceTitle'),
-        message: driver.has_login
-          ? t('drivers.invite.replaceLogin', { name: driver.name })
-          : t('drivers.invite.replaceCode'),
-        confirmLabel: t('drivers.invite.replace'),
-      }));
+  async function inviteDriver(): Promise<void> {
+    if (isFirstInvite) {
+      // The code appears in place of the button, where a snackbar would cover it on a small phone.
+      await creation.mutateAsync();
+      return;
+    }
+    const isConfirmed = await requestConfirmation({
+      title: t('drivers.invite.replaceTitle'),
+      message: driver.has_login
+        ? t('drivers.invite.replaceLogin', { name: driver.name })
+        : t('drivers.invite.replaceCode'),
+      confirmLabel: t('drivers.invite.replace'),
+    });
     if (isConfirmed) {
       await creation.mutateAsync();
       showSuccess(t('drivers.invite.created'));
@@ -114,7 +117,7 @@ export function InviteCard({ driver }: { driver: Driver }): ReactElement {
           icon={isFirstInvite ? 'key-outline' : 'refresh'}
           label={t(isFirstInvite ? 'drivers.invite.create' : 'drivers.invite.replace')}
           isLoading={creation.isPending}
-          onPress={() => inviteAfterConfirmation().catch(showError)}
+          onPress={() => inviteDriver().catch(showError)}
         />
       </Card>
     </>

@@ -47,7 +47,7 @@ export const drivers = {
   },
   invite: {
     create: 'Invite',
-    created: 'Invite code created',
+    created: 'New invite code created',
     share: 'Share invite',
     expiry: 'Valid until {{date}}, {{time}}',
     replace: 'New invite',

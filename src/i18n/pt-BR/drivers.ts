@@ -46,7 +46,7 @@ export const drivers: Translation<typeof english> = {
   },
   invite: {
     create: 'Convidar',
-    created: 'Código de convite criado',
+    created: 'Novo código de convite criado',
     share: 'Enviar convite',
     expiry: 'Válido até {{date}}, {{time}}',
     replace: 'Novo convite',

@@ -21,7 +21,7 @@ import {
 
 const NUMBERED_CLAUSE = /^(\d+(?:\.\d+)*[.)])\s+(.+)$/;
 
-export interface ContractData extends DocumentData {
+interface ContractData extends DocumentData {
   booking: BookingDetail;
   client: Client;
   /** When `booking` was read from the server, in epoch milliseconds. */
@@ -112,8 +112,10 @@ function renderSignature(name: string, roleLabel: string): Html {
 }
 
 function renderClause(line: string): Html {
-  const [, number, text = line] = NUMBERED_CLAUSE.exec(line) ?? [];
-  return html`<p class="clause">${number && html`<b>${number}</b>`} <span>${text}</span></p>`;
+  const [, number, text] = NUMBERED_CLAUSE.exec(line) ?? [];
+  return number
+    ? html`<p class="clause numbered"><b>${number}&nbsp;</b>${text}</p>`
+    : html`<p class="clause">${line}</p>`;
 }
 
 /**

@@ -72,8 +72,9 @@ table { width: 100%; margin-top: 6pt; border-collapse: collapse; }
 th, td { width: 33.3%; padding: 4pt 14pt; border-bottom: 1pt solid ${colors.border}; text-align: left; }
 th:last-child, td:last-child { text-align: right; white-space: nowrap; }
 .payment-note { margin-top: 6pt; }
-.clause { display: flex; margin-bottom: 7pt; }
-.clause b { flex: none; min-width: 22pt; padding-right: 4pt; }
+.clause { margin-bottom: 7pt; }
+.numbered { padding-left: 24pt; }
+.numbered b { display: inline-block; min-width: 24pt; margin-left: -24pt; }
 .signatures { display: flex; gap: 32pt; padding-top: 44pt; }
 .signatures > * { flex: 1; padding-top: 4pt; border-top: 1pt solid ${colors.textSecondary}; text-align: center; }
 
