@@ -1,12 +1,13 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as baseTheme, type MD3Theme } from 'react-native-paper';
 
 import { fontFamilies, type Theme } from './theme';
 
+/** Both palettes extend `DefaultTheme`: importing `MD3DarkTheme` would bundle all of Paper. */
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: '400' } }),
     colors: {
       ...baseTheme.colors,
