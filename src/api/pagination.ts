@@ -18,11 +18,11 @@ export type PagedQuery<Item, ItemPage = Page<Item>> = UseInfiniteQueryResult<
 
 type PageFetcher<ItemPage> = (cursor: string | undefined) => Promise<ItemPage>;
 
-/** With `isSearch`, the previous rows stay on screen while the results of a new term load. */
+/** With `keepsPreviousRows`, a list keeps its rows while those of a new search or filter load. */
 export function usePagedQuery<ItemPage extends Page<unknown>>(
   queryKey: readonly unknown[],
   fetchPage: PageFetcher<ItemPage>,
-  { isSearch = false } = {},
+  { keepsPreviousRows = false } = {},
 ): UseInfiniteQueryResult<InfiniteData<ItemPage>> {
   const isOnline = useIsOnline();
   return useInfiniteQuery({
@@ -30,7 +30,7 @@ export function usePagedQuery<ItemPage extends Page<unknown>>(
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,
-    placeholderData: isSearch && isOnline ? keepPreviousData : undefined,
+    placeholderData: keepsPreviousRows && isOnline ? keepPreviousData : undefined,
   });
 }
 

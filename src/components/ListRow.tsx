@@ -36,7 +36,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Row fill wrap style={styles.body}>
+      <Row fill wrap justify="flex-end" style={styles.body}>
         <Column style={styles.text}>
           <AppText
             variant="bodyStrong"

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface ConfirmationOptions {
@@ -19,6 +20,7 @@ export const useConfirmationStore = create<{ confirmation: Confirmation | null }
 
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
   resolveConfirmation(false);
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     useConfirmationStore.setState({ confirmation: { ...options, resolve } });
   });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, FormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ const logo = require('../../../assets/logo.png');
 
 /** Keeps the submit button below the last field clear of the keyboard. */
 const FOCUSED_FIELD_CLEARANCE = 150;
+const MIN_DISPLAY_TITLE_WIDTH = 360;
 
 interface AuthLayoutProps<Values extends FieldValues> {
   title: string;
@@ -46,6 +47,7 @@ export function AuthLayout<Values extends FieldValues>({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -68,7 +70,11 @@ export function AuthLayout<Values extends FieldValues>({
           />
         )}
         <Column gap="sm" style={[styles.inset, styles.headline]}>
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1}>
+          <AppText
+            role="heading"
+            variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
+            maxFontSizeMultiplier={1}
+          >
             {title}
           </AppText>
           <AppText color="textTertiary">{subtitle}</AppText>

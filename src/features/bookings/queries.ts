@@ -30,7 +30,7 @@ export function useBookings<Item extends Booking | DriverBooking = Booking>(
   return usePagedQuery(
     [...bookingListsKey, filter],
     (cursor) => fetchBookings<Item>(filter, cursor),
-    { isSearch: 'search' in filter },
+    { keepsPreviousRows: 'search' in filter },
   );
 }
 

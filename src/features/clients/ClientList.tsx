@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { PagedQuery } from '@/api/pagination';
 import type { Client } from '@/api/types';
-import { Amount } from '@/components/Amount';
-import { AppText } from '@/components/AppText';
+import { CaptionedAmount } from '@/components/CaptionedAmount';
 import { EmptyState } from '@/components/EmptyState';
 import { Avatar } from '@/components/IconTile';
-import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { NoSearchResults } from '@/components/SearchField';
@@ -44,15 +42,15 @@ export function ClientList({ query, search, onSelect, onCreate }: ClientListProp
           leading={<Avatar name={client.name} />}
           title={client.name}
           subtitle={formatPhone(client.phone)}
+          hasChevron={false}
           onPress={() => onSelect(client)}
           trailing={
             client.open_balance_cents > 0 && (
-              <Column align="flex-end">
-                <Amount cents={client.open_balance_cents} variant="detailStrong" color="warning" />
-                <AppText variant="small" color="textTertiary">
-                  {t('clients.open')}
-                </AppText>
-              </Column>
+              <CaptionedAmount
+                cents={client.open_balance_cents}
+                color="warning"
+                caption={t('clients.open')}
+              />
             )
           }
         />

@@ -13,7 +13,7 @@ export function getClientKey({ id }: { id: string }): readonly unknown[] {
 
 export function useClients(search: string | undefined): PagedQuery<Client> {
   return usePagedQuery([...clientListsKey, { search }], (cursor) => fetchClients(search, cursor), {
-    isSearch: true,
+    keepsPreviousRows: true,
   });
 }
 

@@ -21,7 +21,7 @@ export function getDriverKey({ id }: { id: string }): readonly unknown[] {
 
 export function useDrivers(filter: DriverFilter): PagedQuery<Driver> {
   return usePagedQuery([...driverListsKey, filter], (cursor) => fetchDrivers(filter, cursor), {
-    isSearch: true,
+    keepsPreviousRows: true,
   });
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OpenBalancePage } from '@/api/finance';
 import type { OpenBalance } from '@/api/types';
+import { CaptionedAmount } from '@/components/CaptionedAmount';
 import { Avatar } from '@/components/IconTile';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -16,7 +17,6 @@ import { SummaryCard, SummaryFigure } from '@/components/SummaryCard';
 import { NoBookings } from '@/features/bookings/NoBookings';
 import { useSearch } from '@/hooks/useSearch';
 
-import { CaptionedAmount } from './CaptionedAmount';
 import { describeOpenBalance, hasPastTrips } from './describeOpenBalance';
 import { useOpenBalances } from './queries';
 

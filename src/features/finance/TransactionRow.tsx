@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Transaction } from '@/api/types';
+import { CaptionedAmount } from '@/components/CaptionedAmount';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { formatDate, getRelativeDayName } from '@/utils/dates';
 import { joinDetails, joinLines } from '@/utils/text';
-
-import { CaptionedAmount } from './CaptionedAmount';
 
 interface TransactionRowProps {
   transaction: Transaction;

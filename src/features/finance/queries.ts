@@ -55,7 +55,7 @@ export function useTransactions(
   return usePagedQuery(
     [...transactionListsKey, filter],
     (cursor) => fetchTransactions(filter, cursor),
-    { isSearch: keepsPreviousRows },
+    { keepsPreviousRows },
   );
 }
 
@@ -63,6 +63,6 @@ export function useOpenBalances(search?: string): PagedQuery<OpenBalance, OpenBa
   return usePagedQuery(
     [queryRoots.finance, 'open-balances', { search }],
     (cursor) => fetchOpenBalances(search, cursor),
-    { isSearch: true },
+    { keepsPreviousRows: true },
   );
 }

@@ -66,7 +66,7 @@ function EditPaymentForm({ payment }: { payment: Payment }): ReactElement {
   return (
     <FormScreen
       title={t('payments.edit')}
-      subtitle={joinDetails(payment.client_name, payment.booking_code)}
+      subtitle={joinDetails(payment.booking_code, payment.client_name)}
       formState={formState}
       submit={{
         label: cents ? t('payments.saveAmount', { amount: formatMoney(cents) }) : t('common.save'),

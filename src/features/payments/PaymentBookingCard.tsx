@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/api/types';
-import { Amount } from '@/components/Amount';
-import { AppText } from '@/components/AppText';
+import { CaptionedAmount } from '@/components/CaptionedAmount';
 import { RowGroup } from '@/components/Card';
 import { Avatar } from '@/components/IconTile';
-import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { formatDayAndTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -21,12 +19,7 @@ export function PaymentBookingCard({ booking }: { booking: Booking }): ReactElem
         title={booking.client_name}
         subtitle={joinDetails(booking.code, formatDayAndTime(booking.pickup_at))}
         trailing={
-          <Column align="flex-end">
-            <AppText variant="caption" color="textTertiary">
-              {t('payments.balance')}
-            </AppText>
-            <Amount cents={booking.balance_due_cents} />
-          </Column>
+          <CaptionedAmount cents={booking.balance_due_cents} caption={t('payments.balance')} />
         }
       />
     </RowGroup>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Payment } from '@/api/types';
-import { Amount, FittedAmount } from '@/components/Amount';
+import { FittedAmount } from '@/components/Amount';
 import { AppText } from '@/components/AppText';
+import { CaptionedAmount } from '@/components/CaptionedAmount';
 import { Card, RowGroup } from '@/components/Card';
 import { DetailField } from '@/components/DetailField';
 import { Avatar, IconTile } from '@/components/IconTile';
@@ -81,12 +82,10 @@ export function PaymentDetailScreen({
                 title={payment.client_name}
                 subtitle={payment.booking_code}
                 trailing={
-                  <Column align="flex-end">
-                    <AppText variant="caption" color="textTertiary">
-                      {t('payments.balance')}
-                    </AppText>
-                    <Amount cents={payment.booking_balance_due_cents} />
-                  </Column>
+                  <CaptionedAmount
+                    cents={payment.booking_balance_due_cents}
+                    caption={t('payments.balance')}
+                  />
                 }
                 onPress={() => navigation.push('BookingDetail', { bookingId: payment.booking_id })}
               />

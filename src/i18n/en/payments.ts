@@ -33,7 +33,7 @@ export const payments = {
   },
   batch: {
     thisPayment: 'This payment',
-    subtitle: '{{name}} · {{amount}} open',
+    subtitle: '{{amount}} open · {{name}}',
     settlesAll: 'Pays everything that is open',
     appliedOldestFirst: 'Applied oldest first',
     appliedAsChosen: 'Applied as you chose',

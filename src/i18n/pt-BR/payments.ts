@@ -42,7 +42,7 @@ export const payments: Translation<typeof english> = {
   },
   batch: {
     thisPayment: 'Este pagamento',
-    subtitle: '{{name}} · {{amount}} em aberto',
+    subtitle: '{{amount}} em aberto · {{name}}',
     settlesAll: 'Quita tudo o que está em aberto',
     appliedOldestFirst: 'Abate das mais antigas',
     appliedAsChosen: 'Abate como você escolheu',

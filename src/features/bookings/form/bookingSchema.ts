@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import * as z from 'zod';
 
 import type { Booking, Schemas } from '@/api/types';
+import { pickChangedFields } from '@/utils/changedFields';
 import { formatTime, getToday, toCalendarDate } from '@/utils/dates';
 import { formatOptionalKilometres } from '@/utils/distance';
 import {
@@ -91,8 +92,5 @@ export function getChangedFields(
   initialValues: BookingValues,
   fields: BookingFields,
 ): Schemas['BookingPatch'] {
-  const initialFields: Record<string, unknown> = bookingSchema.parse(initialValues);
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== initialFields[name]),
-  );
+  return pickChangedFields(bookingSchema.parse(initialValues), fields);
 }

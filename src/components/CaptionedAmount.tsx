@@ -1,9 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Amount } from '@/components/Amount';
-import { AppText } from '@/components/AppText';
-import { Column } from '@/components/Layout';
+import { Amount } from './Amount';
+import { AppText } from './AppText';
+import { Column } from './Layout';
 
 /** The trailing amount of a `ListRow`, above an optional caption. */
 export function CaptionedAmount({
@@ -11,7 +10,7 @@ export function CaptionedAmount({
   ...amountProps
 }: ComponentProps<typeof Amount> & { caption: string | null }): ReactElement {
   return (
-    <Column align="flex-end" style={styles.column}>
+    <Column align="flex-end">
       <Amount {...amountProps} />
       {caption && (
         <AppText variant="caption" color="textTertiary">
@@ -21,8 +20,3 @@ export function CaptionedAmount({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the column at the row's end when it wraps below the title.
-  column: { marginLeft: 'auto', gap: 1 },
-});
