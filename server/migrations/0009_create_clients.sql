@@ -8,6 +8,7 @@ CREATE TABLE clients (
     document_id VARCHAR(40),
     notes TEXT,
     created_at DATETIME(6) NOT NULL,
-    KEY clients_by_name (company_id, name, id),
+    -- The list order, followed by the column that lets a search reject a client from the index.
+    KEY clients_by_name (company_id, name, id, phone_digits),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

@@ -12,6 +12,7 @@ CREATE TABLE payments (
     CONSTRAINT payments_amount_positive CHECK (amount_cents > 0),
     -- The list order, followed by the columns that cover the totals.
     KEY payments_by_date (company_id, paid_at, created_at, id, voided_at, method, amount_cents),
+    KEY payments_by_method (company_id, method, paid_at, created_at, id),
     KEY payments_by_booking (booking_id),
     KEY payments_by_batch (batch_id),
     FOREIGN KEY (booking_id) REFERENCES bookings (id) ON DELETE CASCADE,

@@ -86,6 +86,10 @@ pub async fn list_bookings(
         && selection.spans_history()
     {
         selection.ids = search.find_candidate_ids(&mut connection, member.company_id).await?;
+        if selection.ids.is_none() && selection.client_id.is_none() {
+            selection.client_id =
+                search.find_sole_client_id(&mut connection, member.company_id).await?;
+        }
     }
     let mut rows =
         selection.fetch_rows(&mut connection, member.company_id, page.get_fetch_count()).await?;

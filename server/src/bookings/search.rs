@@ -43,8 +43,8 @@ impl BookingSearch {
     ) -> sqlx::Result<Option<Vec<Uuid>>> {
         let ids = sqlx::query_scalar!(
             "(SELECT b.id AS `id!: Uuid`
-              FROM clients c STRAIGHT_JOIN bookings b FORCE INDEX (bookings_by_client)
-                  ON b.client_id = c.id
+              FROM clients c FORCE INDEX (clients_by_name)
+              STRAIGHT_JOIN bookings b FORCE INDEX (bookings_by_client) ON b.client_id = c.id
               WHERE c.company_id = ? AND c.name LIKE ? ESCAPE '!' LIMIT ?)
              UNION ALL
              (SELECT id FROM bookings FORCE INDEX (bookings_by_code)
@@ -61,5 +61,26 @@ impl BookingSearch {
         .fetch_all(connection)
         .await?;
         Ok((ids.len() <= MAX_CANDIDATE_COUNT as usize).then_some(ids))
+    }
+
+    /// Returns the client if every match is one of their bookings. A scan in list order would
+    /// reach a former client's bookings only after all of the later ones.
+    pub async fn find_sole_client_id(
+        &self,
+        connection: &mut MySqlConnection,
+        company_id: Uuid,
+    ) -> sqlx::Result<Option<Uuid>> {
+        if self.code.is_some() {
+            return Ok(None);
+        }
+        let mut ids = sqlx::query_scalar!(
+            "SELECT id AS `id: Uuid` FROM clients FORCE INDEX (clients_by_name)
+             WHERE company_id = ? AND name LIKE ? ESCAPE '!' LIMIT 2",
+            company_id,
+            self.name_pattern,
+        )
+        .fetch_all(connection)
+        .await?;
+        Ok(ids.pop().filter(|_| ids.is_empty()))
     }
 }

@@ -103,7 +103,8 @@ impl BookingSelection {
             && (self.pickup_from.is_none() || self.pickup_before.is_none())
     }
 
-    /// Prefers the conditions whose matches do not accumulate with history.
+    /// Prefers the conditions whose matches do not accumulate with history. A company has fewer
+    /// cancelled bookings than a typical driver has trips.
     fn choose_index(&self) -> &'static str {
         let is_open_only = self.has_balance_due == Some(true);
         let is_pending_only = matches!(
@@ -120,7 +121,7 @@ impl BookingSelection {
             "bookings_by_status"
         } else if self.client_id.is_some() {
             "bookings_by_client"
-        } else if self.driver_id.is_some() {
+        } else if self.driver_id.is_some() && self.status != Some(BookingStatus::Cancelled) {
             "bookings_by_driver"
         } else if self.status.is_some() {
             "bookings_by_status"

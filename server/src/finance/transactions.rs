@@ -93,7 +93,7 @@ pub async fn list_transactions(
          FROM (
              (SELECT id, 'payment' AS transaction_type, paid_at AS transaction_date, amount_cents, method,
                      NULL AS category, note AS description, booking_id, batch_id, created_at
-              FROM payments FORCE INDEX (payments_by_date)
+              FROM payments FORCE INDEX (payments_by_date, payments_by_method)
               WHERE ? AND company_id = ? AND paid_at >= ? AND paid_at < ? AND paid_at <= ?
                 AND (paid_at, created_at, id) < (?, ?, ?)
                 AND voided_at IS NULL AND (? OR method = ?)

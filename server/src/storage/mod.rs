@@ -22,6 +22,9 @@ use uuid::Uuid;
 pub use self::upload::{FileContent, FileFormat, FileUpload, PDF, PNG};
 use crate::error::{ApiError, ApiResult};
 
+/// Each read is a round trip to a blocking thread, and a typical PDF or logo fits in one.
+const READ_BUFFER_BYTES: usize = 128 * 1024;
+
 pub fn get_company_directory(company_id: Uuid) -> String {
     company_id.to_string()
 }
@@ -74,7 +77,8 @@ impl Storage {
             (header::CACHE_CONTROL, "no-store"),
             (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
         ];
-        Ok((headers, Body::from_stream(ReaderStream::new(file))).into_response())
+        let stream = ReaderStream::with_capacity(file, READ_BUFFER_BYTES);
+        Ok((headers, Body::from_stream(stream)).into_response())
     }
 
     pub async fn remove_file(&self, path: &str) {

@@ -85,6 +85,18 @@ async fn search_with_hundreds_of_matches_lists_them_all(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn search_with_hundreds_of_matches_includes_every_matching_client(pool: MySqlPool) {
+    let (_app, operator) = start_operator(pool).await;
+    let mut ids = operator.create_bookings::<510>().await.to_vec();
+    let client_id = operator.create_client(json!({ "name": "Juliana Prado" })).await;
+    ids.push(operator.create_booking(json!({ "client_id": client_id })).await);
+
+    let listed = operator.list_field_of_all_pages("/bookings?search=ana&limit=200", "id").await;
+
+    assert_eq!(listed, json!(ids));
+}
+
+#[sqlx::test]
 async fn pages_list_equal_pickups_once_in_both_orders(pool: MySqlPool) {
     let (_app, operator) = start_operator(pool).await;
     let mut ids = operator.create_bookings::<4>().await.to_vec();
