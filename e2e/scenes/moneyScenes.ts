@@ -2,6 +2,7 @@ import {
   holdSubmit,
   openClientWithDebts,
   openPartlyPaidBooking,
+  pressSave,
   searchWithoutResults,
   stayOnFirstScreen,
 } from './steps';
@@ -116,7 +117,7 @@ export const moneyScenes: Scene[] = [
     user: 'operator',
     open: (app) => app.press(app.texts.dashboard.shortcuts.recordExpense),
     states: {
-      'field-errors': (app) => app.press(app.texts.finance.expense.record),
+      'field-errors': pressSave,
       booking: (app) => app.press(app.texts.finance.expense.booking.none),
     },
   },

@@ -98,6 +98,9 @@ const useStyles = createUseStyles((colors) => ({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
     backgroundColor: colors.background,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },

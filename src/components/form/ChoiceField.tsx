@@ -7,31 +7,32 @@ import { Row } from '../Layout';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './types';
 
-interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
-  options: Option<string>[];
-  /** Limits a line to three chips, for options that never fit on one line. */
-  isGrid?: boolean;
-}
-
 export function ChoiceField<Values extends FieldValues, Output>({
   control,
   name,
   options,
-  isGrid = false,
   ...labelProps
-}: ChoiceFieldProps<Values, Output>): ReactElement {
+}: FieldProps<Values, Output> & { options: Option<string>[] }): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  // Each half wraps as a unit, so chips that do not fit one line make two even lines.
+  const middleIndex = Math.ceil(options.length / 2);
+  const halves = [options.slice(0, middleIndex), options.slice(middleIndex)];
+
   return (
     <FieldFrame error={fieldState.error?.message} {...labelProps}>
       <Row wrap role="radiogroup" aria-label={labelProps.label} style={styles.options}>
-        {options.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === field.value}
-            onPress={() => field.onChange(value)}
-            style={[styles.chip, isGrid && styles.gridChip]}
-          />
+        {halves.map((half, index) => (
+          <Row wrap key={index} style={styles.half}>
+            {half.map(({ value, label }) => (
+              <Chip
+                key={value}
+                label={label}
+                isSelected={value === field.value}
+                onPress={() => field.onChange(value)}
+                style={styles.chip}
+              />
+            ))}
+          </Row>
         ))}
       </Row>
     </FieldFrame>
@@ -40,6 +41,6 @@ export function ChoiceField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   options: { gap: 6 },
+  half: { flexGrow: 1, maxWidth: '100%', gap: 6 },
   chip: { flexGrow: 1 },
-  gridChip: { minWidth: '29%' },
 });

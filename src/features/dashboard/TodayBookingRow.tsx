@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Booking } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import { StatusBadge } from '@/features/bookings/StatusBadge';
@@ -27,33 +27,29 @@ export function TodayBookingRow({ booking }: { booking: Booking }): ReactElement
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
       style={styles.row}
     >
-      <PickupTime pickupAt={booking.pickup_at} />
-      <Column fill gap="xs">
-        <Row wrap style={styles.heading}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
-            {booking.client_name}
-          </AppText>
-          <StatusBadge status={booking.status} />
-        </Row>
-        <Row gap="xs">
-          <ShortAddress address={booking.pickup_address} />
-          <Icon name="arrow-forward" size={12} color="textTertiary" />
-          <ShortAddress address={booking.dropoff_address} />
-        </Row>
-      </Column>
+      <Row wrap gap="md" style={styles.heading}>
+        <PickupTime pickupAt={booking.pickup_at} />
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          {booking.client_name}
+        </AppText>
+        <StatusBadge status={booking.status} />
+      </Row>
+      <Row gap="xs">
+        <ShortAddress address={booking.pickup_address} />
+        <Icon name="arrow-forward" size={12} color="textTertiary" />
+        <ShortAddress address={booking.dropoff_address} />
+      </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   heading: { rowGap: spacing.xs },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
   address: { flexShrink: 1 },
 });

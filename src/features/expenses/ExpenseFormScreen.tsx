@@ -62,7 +62,6 @@ function ExpenseForm({ expense, booking }: ExpenseFormOptions): ReactElement {
         label={t('finance.expense.fields.amount')}
       />
       <ChoiceField
-        isGrid
         control={control}
         name="category"
         label={t('finance.expense.fields.category')}

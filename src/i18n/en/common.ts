@@ -51,7 +51,7 @@ export const common = {
   offline: {
     title: 'Offline',
     dataFrom: 'Showing data from {{time}}',
-    saveBlocked: "You're offline. Changes can be saved once you reconnect.",
+    saveBlocked: "You're offline. Save once you reconnect.",
     actionBlocked: 'Needs a connection',
     noDataTitle: 'Not on this phone yet',
     noDataMessage: "It will load by itself as soon as you're connected again.",

@@ -58,7 +58,7 @@ export const bookings: Translation<typeof english> = {
   },
   balance: {
     due: 'Saldo a receber',
-    amountDue: 'Falta {{amount}}',
+    amountDue: 'Falta\u00a0{{amount}}',
     paid: 'Pago {{amount}}',
     price: 'Preço {{amount}}',
     nothingToCollect: 'Nada a cobrar',

@@ -54,7 +54,7 @@ export const common: Translation<typeof english> = {
   offline: {
     title: 'Offline',
     dataFrom: 'Última atualização: {{time}}',
-    saveBlocked: 'Você está offline. Dá para salvar assim que a conexão voltar.',
+    saveBlocked: 'Você está offline. Salve quando a conexão voltar.',
     actionBlocked: 'Precisa de conexão',
     noDataTitle: 'Ainda não está neste celular',
     noDataMessage: 'Vai carregar automaticamente assim que a conexão voltar.',
