@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import type { PrintService } from '../types';
@@ -7,9 +8,14 @@ const A4_SIZE_POINTS = { width: 595, height: 842 };
 const MARGIN_POINTS = 40;
 
 export const expoPrint: PrintService = {
+  // Expo Go on Android prints outside the directories that the project may access, so the PDF
+  // cannot be moved. It is written again from its base64 text.
   async printToFile(html) {
-    const { uri } = await printToFileAsync({
+    const { uri, base64 = '' } = await printToFileAsync({
       html,
+      base64: true,
+      // Android would otherwise apply the phone's font scale to the client's document.
+      textZoom: 100,
       ...A4_SIZE_POINTS,
       margins: {
         top: MARGIN_POINTS,
@@ -18,6 +24,11 @@ export const expoPrint: PrintService = {
         left: MARGIN_POINTS,
       },
     });
-    return uri;
+    const printedFile = new File(uri);
+    const copy = new File(Paths.cache, printedFile.name);
+    copy.write(base64, { encoding: 'base64' });
+    // `exists` is false for a file that the app may not access.
+    if (printedFile.exists) printedFile.delete();
+    return copy.uri;
   },
 };
