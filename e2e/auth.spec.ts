@@ -1,5 +1,6 @@
 import { createUniqueEmail, expect, test, TEST_PASSWORD, waitForMail } from './support/fixtures';
 import { signIn, signOut } from './support/flows';
+import { holdResponses } from './support/networkFaults';
 import {
   fillFields,
   getButton,
@@ -104,13 +105,7 @@ test("a driver who signs in next sees none of the operator's data", async ({
   await device.openApp(operator);
   await expect.poll(async () => JSON.stringify(await device.readStorage())).toContain('98765');
 
-  let releaseResponse = () => {};
-  const isReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
-  await page.route('**/clients*', async (route) => {
-    const response = await route.fetch();
-    await isReleased;
-    await route.fulfill({ response });
-  });
+  const releaseResponse = await holdResponses(page, 'GET', '/clients*');
   await openTab(page, 'Clients');
   await signOut(page);
   await signIn(page, driver.credentials);

@@ -2,6 +2,7 @@ import { generatePdf } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { openBooking } from './support/flows';
 import { openMoreRow } from './support/more';
+import { blockLiveUpdates } from './support/networkFaults';
 import { getButton, getVisibleText, openTab, pressButton } from './support/screens';
 
 const RESPONSIBILITY = 'The provider, Mendes Transfer, is solely responsible for this service.';
@@ -83,7 +84,7 @@ test('a contract includes a payment that the screen has not received', async ({
   operator,
 }) => {
   const { id } = await operator.createBooking();
-  await page.routeWebSocket(/\/events$/, () => undefined);
+  await blockLiveUpdates(page);
   await device.openApp(operator);
   await openBooking(page);
   await expect(getVisibleText(page, 'No payments yet')).toBeVisible();

@@ -2,21 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { openBooking, openClient, recordPayment } from './support/flows';
+import { dropNextResponse } from './support/networkFaults';
 import { getButton, getFigure, getVisibleText, openTab, pressButton } from './support/screens';
 
 const PENDING_TITLE = 'R$300.00 not confirmed yet';
-
-/** The server commits the next payment, and the app receives a connection error. */
-function dropNextResponse(page: Page, path = '/payments') {
-  return page.route(
-    `**${path}`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-}
 
 function dropNextRequest(page: Page) {
   return page.route('**/payments', (route) => route.abort(), { times: 1 });
@@ -55,7 +44,7 @@ test('a committed payment whose response is lost resolves by itself', async ({
   const booking = await operator.createBooking();
   await device.openApp(operator);
   await openBooking(page);
-  await dropNextResponse(page);
+  await dropNextResponse(page, '/payments');
 
   await recordPayment(page, '300');
 
@@ -73,7 +62,7 @@ test('retrying a committed payment succeeds without a second one', async ({
   await device.openApp(operator);
   await openBooking(page);
   await failLookups(page);
-  await dropNextResponse(page);
+  await dropNextResponse(page, '/payments');
   await recordPayment(page, '300');
 
   await pressButton(page, 'Retry');

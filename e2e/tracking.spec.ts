@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { openBooking, signOut } from './support/flows';
+import { blockLiveUpdates } from './support/networkFaults';
 import { getButton, getVisibleText, openTab, pressButton } from './support/screens';
 import { assignTrip, createTrackedTrip, finishTrip, startNextTrip } from './support/trips';
 
@@ -234,7 +235,7 @@ test.describe("the operator's map", () => {
 
   test('polls for a ping when no event arrives', async ({ page, device, operator }) => {
     const { driver, booking } = await createTrackedTrip(operator);
-    await page.routeWebSocket(/\/events$/, () => undefined);
+    await blockLiveUpdates(page);
     await page.clock.install();
     await device.openApp(operator);
     await openBooking(page);

@@ -14,7 +14,7 @@ import { API_URL } from './settings';
 export { expect };
 export { getData } from '../../dev/api/apiClient';
 export { getRelativeDate, toInstant } from '../../dev/api/calendar';
-export { readMail, waitForMail } from './mail';
+export { waitForMail } from './mail';
 
 export const TEST_PASSWORD = 'correct-horse-42';
 

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { confirmDialog, fillFields, openTab, pressButton } from './screens';
+import {
+  confirmDialog,
+  fillFields,
+  getButton,
+  openTab,
+  pickDateOrTime,
+  pressButton,
+} from './screens';
 
 export async function signIn(
   page: Page,
@@ -37,4 +44,11 @@ export async function recordPayment(page: Page, amountText: string): Promise<voi
 export async function chooseMenuAction(page: Page, name: string): Promise<void> {
   await pressButton(page, 'More actions');
   await pressButton(page.getByRole('dialog'), new RegExp(`^${name}`));
+}
+
+/** Opens the booking form and fills every required field but the client: 09:00, R$300.00. */
+export async function startBooking(page: Page): Promise<void> {
+  await getButton(page, 'New booking').first().click();
+  await pickDateOrTime(page, 'Time', '09:00');
+  await fillFields(page, { 'Pickup address': 'GRU', 'Drop-off address': 'Moema', Price: '300' });
 }

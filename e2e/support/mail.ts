@@ -18,7 +18,7 @@ export function recordMail(mail: ReceivedMail): void {
 }
 
 /** Returns the messages that `recipient` has received so far, oldest first. */
-export async function readMail(recipient: string): Promise<ReceivedMail[]> {
+async function readMail(recipient: string): Promise<ReceivedMail[]> {
   const completeLines = (await readFile(MAIL_LOG_PATH, 'utf8')).split('\n').slice(0, -1);
   return completeLines
     .map((line): ReceivedMail => JSON.parse(line))

@@ -6,7 +6,7 @@ import { setIsOnline, useConnectivityStore } from '@/store/connectivity';
 
 import { sendRequest } from './http';
 
-export const HEALTH_PROBE_INTERVAL_MS = 3_000;
+const HEALTH_PROBE_INTERVAL_MS = 3_000;
 
 /** `sendRequest` records the outcome in the connectivity store, so the result is not needed. */
 function probeHealthIfOffline(): void {

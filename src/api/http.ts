@@ -1,4 +1,4 @@
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import { getLanguage } from '@/i18n/language';
 import { setIsOnline } from '@/store/connectivity';
@@ -73,7 +73,7 @@ export async function sendRequest<Method extends HttpMethod, Path extends PathWi
 }
 
 function normalizeError(cause: unknown): unknown {
-  if (!isAxiosError<ErrorBody | ArrayBuffer | undefined>(cause) || isCancel(cause)) {
+  if (!isAxiosError<ErrorBody | ArrayBuffer | undefined>(cause)) {
     return cause;
   }
   const { response, message } = cause;

@@ -1,5 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
+import { rejectIfSessionEnds } from '@/store/session';
+
 import { invalidateRecords } from './queryKeys';
 import type { RecordType } from './types';
 
@@ -11,7 +13,7 @@ export function useRecordMutation<Result, Variables = void>(
 ): UseMutationResult<Result, Error, Variables> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
+    mutationFn: (variables: Variables) => rejectIfSessionEnds(mutationFn(variables)),
     onSuccess: (result) => {
       if (getQueryKey) {
         queryClient.setQueryData(getQueryKey(result), result);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { radii, spacing } from '@/constants/theme';
 import { createUseStyles } from '@/hooks/useTheme';
-import { useIsOnline } from '@/store/connectivity';
 import { formatShortDate, formatTime, getToday, toCalendarDate } from '@/utils/dates';
 
 import { AppText } from './AppText';
@@ -16,12 +15,10 @@ function formatUpdateTime(updatedAt: number): string {
     : `${formatShortDate(updatedAt)}, ${formatTime(updatedAt)}`;
 }
 
-export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt?: number }): ReactElement | null {
+export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt?: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (useIsOnline()) {
-    return null;
-  }
+
   return (
     <Row wrap role="alert" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="textSecondary" />

@@ -7,8 +7,11 @@ import { spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefresh } from '@/hooks/useRefresh';
 import { createUseStyles } from '@/hooks/useTheme';
+import { useIsOnline } from '@/store/connectivity';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OfflineBanner } from './OfflineBanner';
+import { RefreshFailureBanner } from './RefreshFailureBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -30,18 +33,19 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <ScreenHeader {...headerProps} />
-        <OfflineBanner dataUpdatedAt={dataUpdatedAt} />
+        {isOnline ? <RefreshFailureBanner /> : <OfflineBanner dataUpdatedAt={dataUpdatedAt} />}
         {toolbar}
       </View>
       {children}
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-            {footer}
+            <DoubleTapGuard>{footer}</DoubleTapGuard>
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -1,34 +1,43 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { FieldValues, FormState } from 'react-hook-form';
 
-import { requestConfirmation } from '@/store/confirmation';
+import { requestConfirmation, resolveConfirmation } from '@/store/confirmation';
+
+export function confirmDiscard(textKey: 'discard' | 'stillSaving' = 'discard'): Promise<boolean> {
+  return requestConfirmation({
+    title: t(`common.${textKey}.title`),
+    message: t(`common.${textKey}.message`),
+    confirmLabel: t(`common.${textKey}.confirm`),
+    cancelLabel: t(`common.${textKey}.cancel`),
+    isDestructive: true,
+  });
+}
 
 /**
- * Asks before leaving a screen with unsaved changes. Returns `allowExit`, which a form calls once
- * its changes are saved and before it navigates.
+ * Asks before leaving a screen with unsaved changes. Returns `leaveForm`, which a form calls once
+ * its changes are saved. It calls `navigate` without asking, unless the user has already left.
  */
-export function useDiscardGuard(hasChanges: boolean): () => void {
-  const { t } = useTranslation();
+export function useDiscardGuard({
+  isDirty,
+  isSubmitting,
+}: Pick<FormState<FieldValues>, 'isDirty' | 'isSubmitting'>): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const isExitAllowed = useRef(false);
+  const textKey = isSubmitting ? 'stillSaving' : 'discard';
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldExit =
-      isExitAllowed.current ||
-      (await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (shouldExit) {
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isExitAllowed.current || (await confirmDiscard(textKey))) {
       navigation.dispatch(data.action);
     }
   });
 
-  return () => {
+  return (navigate = navigation.goBack) => {
     isExitAllowed.current = true;
+    if (navigation.isFocused()) {
+      resolveConfirmation(false);
+      navigate();
+    }
   };
 }

@@ -7,3 +7,12 @@ export function pickChangedFields<Fields extends Record<string, unknown>>(
     Object.entries(fields).filter(([name, value]) => value !== initialFields[name]),
   ) as Partial<Fields>;
 }
+
+/** The body of a PUT, which replaces every field: the user's changes applied to `latestFields`. */
+export function applyChangedFields<Fields extends Record<string, unknown>>(
+  initialFields: Fields,
+  fields: Fields,
+  latestFields: Fields,
+): Fields {
+  return { ...latestFields, ...pickChangedFields(initialFields, fields) };
+}

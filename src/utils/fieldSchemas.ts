@@ -14,6 +14,8 @@ export function withMessage(key: ErrorKey, params?: Record<string, unknown>): { 
 
 export const requiredText = z.string().trim().min(1, withMessage('required'));
 
+export const requiredChoice = z.string().min(1, withMessage('choice_required'));
+
 export const optionalText = z
   .string()
   .trim()

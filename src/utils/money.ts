@@ -29,7 +29,7 @@ export function sumCents(amounts: number[]): number {
   return amounts.reduce((sum, cents) => sum + cents, 0);
 }
 
-export type AmountError =
+type AmountError =
   | 'required'
   | 'amount_invalid'
   | 'amount_negative'

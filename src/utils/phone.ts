@@ -10,10 +10,8 @@ export function formatPhone(phone: string): string {
   return phone.replace(BARE_BRAZILIAN_NUMBER, '($1) $2-$3');
 }
 
-export function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showFailure(t('errors.link_unavailable')));
-}
-
 export function callPhone(phone: string): void {
-  openLink(`tel:${phone.replace(/[^\d+]/g, '')}`);
+  Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
+    showFailure(t('errors.link_unavailable')),
+  );
 }

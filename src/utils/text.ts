@@ -20,3 +20,7 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
 export function joinLines(...lines: (string | null | undefined | false)[]): string {
   return lines.filter((line) => typeof line === 'string').join('\n');
 }
+
+export function formatLabelledLine(label: string, value: string): string {
+  return `${label}: ${value}`;
+}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '@/hooks/useToday';
 import { useDeviceServices } from '@/services/DeviceServicesContext';
 import {
   formatShortDate,
@@ -47,15 +48,21 @@ export function DateField<Values extends FieldValues, Output>({
 }: DateFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { DatePicker } = useDeviceServices();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { icon, toDate, toValue, toText } = pickerModes[mode];
+  // Renders again at midnight, when "Today" becomes "Yesterday".
+  useToday();
 
   return (
     <>
       <SelectField
+        ref={ref}
         icon={icon}
-        valueText={field.value && toText(field.value)}
+        valueText={value && toText(value)}
         placeholder={t('common.choose')}
         error={fieldState.error?.message}
         hasChevron={false}
@@ -66,12 +73,12 @@ export function DateField<Values extends FieldValues, Output>({
         <DatePicker
           mode={mode}
           title={labelProps.label}
-          value={field.value ? toDate(field.value) : dayjs().startOf('hour').toDate()}
+          value={value ? toDate(value) : dayjs().startOf('hour').toDate()}
           maximumDate={isPastOnly ? dayjs().endOf('day').toDate() : undefined}
           onDismiss={() => setIsPickerOpen(false)}
           onConfirm={(date) => {
             setIsPickerOpen(false);
-            field.onChange(toValue(date));
+            onChange(toValue(date));
           }}
         />
       )}

@@ -1,8 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues, FormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
 
@@ -10,6 +13,7 @@ import type { ButtonProps } from '../Button';
 import { Screen } from '../Screen';
 import type { ScreenHeaderProps } from '../ScreenHeader';
 import { FieldError } from './FieldFrame';
+import { ScrollToFieldContext } from './ScrollToFieldContext';
 import { RootError, SubmitButton } from './SubmitButton';
 
 /** Room for the footer's padding and for the error below the focused field. */
@@ -32,7 +36,18 @@ export function FormScreen<Values extends FieldValues>({
 }: FormScreenProps<Values>): ReactElement {
   const { t } = useTranslation();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
   const fieldErrorCount = Object.keys(errors).filter((name) => name !== 'root').length;
+
+  function scrollToField(field: View): void {
+    Keyboard.dismiss();
+    if (contentRef.current) {
+      field.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y: y - spacing.lg }),
+      );
+    }
+  }
 
   return (
     <Screen
@@ -52,11 +67,13 @@ export function FormScreen<Values extends FieldValues>({
       }
     >
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <View ref={contentRef} style={styles.content}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
       </KeyboardAwareScrollView>
     </Screen>
   );

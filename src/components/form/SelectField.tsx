@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../AppText';
@@ -6,8 +6,11 @@ import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
 import { useFieldStyles } from './fieldStyles';
+import { ScrollToFieldContext } from './ScrollToFieldContext';
 
 interface SelectFieldProps extends FieldLabelProps {
+  /** A form calls `focus` on its first invalid field, which scrolls this one into view. */
+  ref?: Ref<{ focus(): void }>;
   icon: IconName;
   valueText: string | null | undefined;
   placeholder: string;
@@ -18,6 +21,7 @@ interface SelectFieldProps extends FieldLabelProps {
 
 /** A field that opens a picker. */
 export function SelectField({
+  ref,
   icon,
   valueText,
   placeholder,
@@ -26,24 +30,33 @@ export function SelectField({
   ...frameProps
 }: SelectFieldProps): ReactElement {
   const styles = useFieldStyles();
+  const scrollToField = useContext(ScrollToFieldContext);
+  const frameRef = useRef<View>(null);
   const text = valueText || placeholder;
+
+  useImperativeHandle(ref, () => ({
+    focus: () => frameRef.current && scrollToField?.(frameRef.current),
+  }));
+
   return (
-    <FieldFrame {...frameProps}>
-      <Touchable
-        aria-label={`${frameProps.label}: ${text}`}
-        onPress={onPress}
-        style={[styles.box, frameProps.error !== undefined && styles.invalid]}
-      >
-        <Icon name={icon} size={18} color="textTertiary" />
-        <AppText color={valueText ? 'text' : 'textTertiary'} style={styles.selectText}>
-          {text}
-        </AppText>
-        {hasChevron && (
-          <View style={styles.adornment}>
-            <Icon name="chevron-down" size={16} color="textTertiary" />
-          </View>
-        )}
-      </Touchable>
-    </FieldFrame>
+    <View ref={frameRef}>
+      <FieldFrame {...frameProps}>
+        <Touchable
+          aria-label={`${frameProps.label}: ${text}`}
+          onPress={onPress}
+          style={[styles.box, frameProps.error !== undefined && styles.invalid]}
+        >
+          <Icon name={icon} size={18} color="textTertiary" />
+          <AppText color={valueText ? 'text' : 'textTertiary'} style={styles.selectText}>
+            {text}
+          </AppText>
+          {hasChevron && (
+            <View style={styles.adornment}>
+              <Icon name="chevron-down" size={16} color="textTertiary" />
+            </View>
+          )}
+        </Touchable>
+      </FieldFrame>
+    </View>
   );
 }

@@ -11,7 +11,6 @@ import { Notice } from '@/components/Notice';
 import { useAccount } from '@/features/auth/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { StackScreenProps } from '@/navigation/types';
 import { showSuccess } from '@/store/snackbar';
 import { currentPassword, newPassword } from '@/utils/fieldSchemas';
 
@@ -20,21 +19,18 @@ const passwordChangeSchema = z.object({
   new_password: newPassword,
 });
 
-export function ChangePasswordScreen({
-  navigation,
-}: StackScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { email } = useAccount();
   const form = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { current_password: '', new_password: '' },
   });
-  const allowExit = useDiscardGuard(form.formState.isDirty);
+  const leaveForm = useDiscardGuard(form.formState);
   const submit = useSubmit(form, async (fields) => {
     await changePassword(fields);
     showSuccess(t('company.password.success'));
-    allowExit();
-    navigation.goBack();
+    leaveForm();
   });
 
   return (

@@ -6,6 +6,7 @@ import * as z from 'zod';
 
 import { confirmPasswordReset, requestPasswordReset } from '@/api/auth';
 import { EmailField, PasswordField, TextField } from '@/components/form/TextField';
+import { useGoBackIfFocused } from '@/hooks/useGoBackIfFocused';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { StackScreenProps } from '@/navigation/types';
 import { showSuccess } from '@/store/snackbar';
@@ -16,16 +17,14 @@ import { AuthLayout } from './AuthLayout';
 const emailSchema = z.object({ email: emailText });
 const newPasswordSchema = z.object({ code: requiredText, new_password: newPassword });
 
-export function PasswordResetScreen({
-  navigation,
-  route,
-}: StackScreenProps<'PasswordReset'>): ReactElement {
+export function PasswordResetScreen({ route }: StackScreenProps<'PasswordReset'>): ReactElement {
+  const goBackIfFocused = useGoBackIfFocused();
   const [request, setRequest] = useState({ email: route.params.email, isSent: false });
   return request.isSent ? (
     <NewPasswordStep
       email={request.email}
       onResend={() => setRequest({ ...request, isSent: false })}
-      onChanged={navigation.goBack}
+      onChanged={goBackIfFocused}
     />
   ) : (
     <EmailStep email={request.email} onSent={(email) => setRequest({ email, isSent: true })} />

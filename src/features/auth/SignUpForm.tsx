@@ -43,7 +43,7 @@ export function SignUpForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { [companyField.name]: '', email: '', password: '' },
   });
-  useDiscardGuard(form.formState.isDirty);
+  useDiscardGuard(form.formState);
   const submit = useSubmit(form, async (values) => startSession(services, await signUp(values)));
 
   return (

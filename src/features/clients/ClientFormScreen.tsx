@@ -49,12 +49,11 @@ interface FullClientFormProps {
 function FullClientForm({ client, onSaved }: FullClientFormProps): ReactElement {
   const { t } = useTranslation();
   const { form, save } = useClientForm(client ?? {});
-  const allowExit = useDiscardGuard(form.formState.isDirty);
+  const leaveForm = useDiscardGuard(form.formState);
   const submit = useSubmit(form, async (fields) => {
     const savedClient = await save(fields);
     showSuccess(t('clients.saved'));
-    allowExit();
-    onSaved(savedClient);
+    leaveForm(() => onSaved(savedClient));
   });
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +6,14 @@ import { ApiError } from '@/api/errors';
 import type { Client } from '@/api/types';
 import { useRecordMutation } from '@/api/useRecordMutation';
 import { ActionMenu } from '@/components/ActionMenu';
+import { useGoBackIfFocused } from '@/hooks/useGoBackIfFocused';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSuccess } from '@/store/snackbar';
 import { showError } from '@/utils/errorMessages';
 
 export function ClientMenu({ client: { id, name } }: { client: Client }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const deletion = useRecordMutation('client', deleteClient);
 
   async function deleteAfterConfirmation(): Promise<void> {
@@ -25,7 +25,7 @@ export function ClientMenu({ client: { id, name } }: { client: Client }): ReactE
     });
     if (isConfirmed) {
       await deletion.mutateAsync(id);
-      navigation.goBack();
+      goBackIfFocused();
       showSuccess(t('clients.deletion.success'));
     }
   }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Column } from '@/components/Layout';
 import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/Sheet';
 import { spacing } from '@/constants/theme';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { useSearch } from '@/hooks/useSearch';
 import { useSubmit } from '@/hooks/useSubmit';
 
@@ -26,17 +27,25 @@ interface ClientPickerSheetProps {
 export function ClientPickerSheet({ onSelect, onDismiss }: ClientPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [newClientName, setNewClientName] = useState<string | null>(null);
+  const [hasTypedClient, setHasTypedClient] = useState(false);
   const isCreating = newClientName !== null;
+
+  async function dismissAfterConfirmation(): Promise<void> {
+    if (!isCreating || !hasTypedClient || (await confirmDiscard())) {
+      onDismiss();
+    }
+  }
 
   return (
     <Sheet
       title={t(isCreating ? 'clients.new' : 'clients.choose')}
       hasList={!isCreating}
-      onDismiss={onDismiss}
+      onDismiss={dismissAfterConfirmation}
     >
       {isCreating ? (
         <InlineClientForm
           name={newClientName}
+          onDirtyChange={setHasTypedClient}
           onSaved={onSelect}
           onCancel={() => setNewClientName(null)}
         />
@@ -76,15 +85,23 @@ function ClientSearch({ onSelect, onCreate }: ClientSearchProps): ReactElement {
 
 interface InlineClientFormProps {
   name: string;
+  onDirtyChange(isDirty: boolean): void;
   onSaved(client: Client): void;
   onCancel(): void;
 }
 
-function InlineClientForm({ name, onSaved, onCancel }: InlineClientFormProps): ReactElement {
+function InlineClientForm({
+  name,
+  onDirtyChange,
+  onSaved,
+  onCancel,
+}: InlineClientFormProps): ReactElement {
   const { t } = useTranslation();
   const { form, save } = useClientForm({ name });
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
   const submit = useSubmit(form, async (fields) => onSaved(await save(fields)));
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   return (
     <>
       <RequiredClientFields form={form} />

@@ -17,6 +17,7 @@ import { spacing } from '@/constants/theme';
 import { fetchOpenBookings } from '@/features/bookings/queries';
 import { useDeviceServices } from '@/services/DeviceServicesContext';
 import { useIsOnline } from '@/store/connectivity';
+import { rejectIfSessionEnds } from '@/store/session';
 import { showError } from '@/utils/errorMessages';
 
 import { buildStatement } from './statement';
@@ -28,7 +29,9 @@ function ShareStatementTile({ client }: { client: Client }): ReactElement {
   // A statement asks a client for money, so it is built from fresh data and never from the cache.
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
-      const [company, bookings] = await Promise.all([fetchCompany(), fetchOpenBookings(client.id)]);
+      const [company, bookings] = await rejectIfSessionEnds(
+        Promise.all([fetchCompany(), fetchOpenBookings(client.id)]),
+      );
       await sharing.shareText(buildStatement(company, client, bookings));
     },
     onError: showError,

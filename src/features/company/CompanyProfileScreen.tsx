@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Company } from '@/api/types';
+import { editResetOptions } from '@/components/form/editResetOptions';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { QueryScreen } from '@/components/QueryScreen';
@@ -35,18 +35,19 @@ export function CompanyProfileScreen(): ReactElement {
 
 function ProfileForm({ company }: { company: Company }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  // Frozen when the form opens, so that a change from another phone is not sent back as an edit.
-  const [defaultValues] = useState(() => toProfileValues(company));
-  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues });
+  const values = toProfileValues(company);
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    values,
+    resetOptions: editResetOptions,
+  });
   const { control, formState } = form;
-  const allowExit = useDiscardGuard(formState.isDirty);
+  const leaveForm = useDiscardGuard(formState);
   const update = useCompanyUpdate();
   const submit = useSubmit(form, async (fields) => {
-    await update.mutateAsync(pickChangedFields(profileSchema.parse(defaultValues), fields));
+    await update.mutateAsync(pickChangedFields(profileSchema.parse(values), fields));
     showSuccess(t('company.profile.saved'));
-    allowExit();
-    navigation.goBack();
+    leaveForm();
   });
 
   return (

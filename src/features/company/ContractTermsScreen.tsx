@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import * as z from 'zod';
 
 import type { Company } from '@/api/types';
 import { Button } from '@/components/Button';
+import { editResetOptions } from '@/components/form/editResetOptions';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
@@ -40,23 +40,20 @@ export function ContractTermsScreen(): ReactElement {
 
 function TermsForm({ company }: { company: Company }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(termsSchema),
-    // The text follows the server until the operator edits it.
     values: { contract_terms: getContractTerms(company) },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    resetOptions: editResetOptions,
   });
   const { control, formState } = form;
   const isStandard = useWatch({ control, name: 'contract_terms' }) === getStandardTerms();
   const termsKind = isStandard ? 'standard' : 'custom';
-  const allowExit = useDiscardGuard(formState.isDirty);
+  const leaveForm = useDiscardGuard(formState);
   const update = useCompanyUpdate();
   const submit = useSubmit(form, async (fields) => {
     await update.mutateAsync(fields);
     showSuccess(t('company.terms.saved'));
-    allowExit();
-    navigation.goBack();
+    leaveForm();
   });
 
   async function restoreAfterConfirmation(): Promise<void> {

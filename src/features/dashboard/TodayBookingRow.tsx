@@ -11,7 +11,7 @@ import { spacing } from '@/constants/theme';
 import { StatusBadge } from '@/features/bookings/StatusBadge';
 import { PickupTime } from '@/features/bookings/TripCard';
 
-/** The street or place of an address, without what follows its first comma. */
+/** The part of `address` before its first comma. */
 function ShortAddress({ address }: { address: string }): ReactElement {
   return (
     <AppText variant="caption" color="textTertiary" numberOfLines={1} style={styles.address}>

@@ -2,12 +2,12 @@ import { t } from 'i18next';
 
 import type { Booking } from '@/api/types';
 import { formatTime } from '@/utils/dates';
-import { joinDetails, joinLines } from '@/utils/text';
+import { formatLabelledLine, joinDetails, joinLines } from '@/utils/text';
 
 import { formatPickupDate, getDriverFacts, getServiceFacts, type Fact } from './tripFacts';
 
 function formatFact({ label, value }: Fact): string {
-  return `${label}: ${value}`;
+  return formatLabelledLine(label, value);
 }
 
 /** The plain-text details of a booking. Like the voucher, they state no amount. */

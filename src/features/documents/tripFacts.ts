@@ -18,12 +18,25 @@ export function formatPickupDate(booking: Booking): string {
   return capitalize(formatDate(booking.pickup_at, 'weekdayLongDate'));
 }
 
+function describeDriverVehicle(booking: Booking): string {
+  return joinDetails(booking.driver_vehicle, booking.driver_plate);
+}
+
+/** The booking's vehicle, unless the description of the driver's vehicle already contains it. */
+function getDistinctVehicle(booking: Booking): string | null {
+  const { vehicle } = booking;
+  const isRepeated =
+    vehicle !== null &&
+    describeDriverVehicle(booking).toLowerCase().includes(vehicle.toLowerCase());
+  return isRepeated ? null : vehicle;
+}
+
 /** What the client may know of the service. `notes` are for the driver, and are left out. */
 export function getServiceFacts(booking: Booking): Fact[] {
   return omitEmptyFacts([
     { label: t('bookings.fields.passengers'), value: String(booking.passengers) },
     { label: t('bookings.fields.flight'), value: booking.flight_no },
-    { label: t('bookings.fields.vehicle'), value: booking.vehicle },
+    { label: t('bookings.fields.vehicle'), value: getDistinctVehicle(booking) },
   ]);
 }
 
@@ -32,9 +45,6 @@ export function getDriverFacts(booking: Booking): Fact[] {
   return omitEmptyFacts([
     { label: t('bookings.fields.driver'), value: name ?? t('documents.driverPending') },
     { label: t('documents.driverPhone'), value: phone && formatPhone(phone) },
-    {
-      label: t('documents.driverVehicle'),
-      value: joinDetails(booking.driver_vehicle, booking.driver_plate),
-    },
+    { label: t('documents.driverVehicle'), value: describeDriverVehicle(booking) },
   ]);
 }

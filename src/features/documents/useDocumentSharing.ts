@@ -6,6 +6,7 @@ import { ApiError, ConnectionError } from '@/api/errors';
 import type { Booking, DocumentKind } from '@/api/types';
 import { useDeviceServices } from '@/services/DeviceServicesContext';
 import { useIsOnline } from '@/store/connectivity';
+import { rejectIfSessionEnds, SessionEndedError } from '@/store/session';
 import { showFailure } from '@/store/snackbar';
 import { showError } from '@/utils/errorMessages';
 
@@ -51,16 +52,16 @@ export function useDocumentSharing(booking: Booking): DocumentSharing {
 
   const generation = useMutation({
     mutationFn: async (kind: DocumentKind) => {
-      const markup = await renderHtml(kind);
+      const markup = await rejectIfSessionEnds(renderHtml(kind));
       if (markup === null) {
         showFailure(t(`documents.${kind}.unavailableOffline`));
         return;
       }
-      const temporaryUri = await print.printToFile(markup);
+      const temporaryUri = await rejectIfSessionEnds(print.printToFile(markup));
       void shareAndUpload(kind, await storeDocument(fileStorage, kind, booking.code, temporaryUri));
     },
     onError: (error) =>
-      error instanceof ApiError || error instanceof ConnectionError
+      [ApiError, ConnectionError, SessionEndedError].some((type) => error instanceof type)
         ? showError(error)
         : showFailure(t('documents.generationFailed')),
   });

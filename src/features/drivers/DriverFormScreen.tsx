@@ -3,23 +3,21 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createDriver, updateDriver } from '@/api/drivers';
 import type { Driver } from '@/api/types';
-import { useRecordMutation } from '@/api/useRecordMutation';
 import { DateField } from '@/components/form/DateField';
+import { editResetOptions } from '@/components/form/editResetOptions';
 import { FieldPair } from '@/components/form/FieldPair';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField, TextField } from '@/components/form/TextField';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Section } from '@/components/Section';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useRecordId } from '@/hooks/useRecordId';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { StackScreenProps } from '@/navigation/types';
 import { showSuccess } from '@/store/snackbar';
 
 import { driverSchema, type DriverFields } from './driverSchema';
-import { getDriverKey, useDriver } from './queries';
+import { useDriver, useDriverSave } from './queries';
 
 const emptyValues: DriverFields = {
   name: '',
@@ -58,24 +56,18 @@ interface DriverFormProps {
 
 function DriverForm({ driver, onSaved }: DriverFormProps): ReactElement {
   const { t } = useTranslation();
-  const newId = useRecordId();
   const form = useForm({
     resolver: zodResolver(driverSchema),
-    defaultValues: driver ? driverSchema.parse(driver) : emptyValues,
+    values: driver ? driverSchema.parse(driver) : emptyValues,
+    resetOptions: editResetOptions,
   });
   const { control, formState } = form;
-  const allowExit = useDiscardGuard(formState.isDirty);
-  const { mutateAsync: saveDriver } = useRecordMutation(
-    'driver',
-    (fields: DriverFields) =>
-      driver ? updateDriver(driver.id, fields) : createDriver({ id: newId, ...fields }),
-    getDriverKey,
-  );
+  const leaveForm = useDiscardGuard(formState);
+  const { mutateAsync: saveDriver } = useDriverSave(driver);
   const submit = useSubmit(form, async (fields) => {
     const savedDriver = await saveDriver(fields);
     showSuccess(t('drivers.saved'));
-    allowExit();
-    onSaved(savedDriver);
+    leaveForm(() => onSaved(savedDriver));
   });
 
   return (

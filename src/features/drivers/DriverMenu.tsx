@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { deleteDriver } from '@/api/drivers';
 import type { Driver } from '@/api/types';
 import { useRecordMutation } from '@/api/useRecordMutation';
 import { ActionMenu } from '@/components/ActionMenu';
+import { useGoBackIfFocused } from '@/hooks/useGoBackIfFocused';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSuccess } from '@/store/snackbar';
 import { showError } from '@/utils/errorMessages';
@@ -15,7 +15,7 @@ import { useDriverActivation } from './queries';
 /** A driver with bookings is deactivated instead of deleted. */
 export function DriverMenu({ driver }: { driver: Driver }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const activation = useDriverActivation(driver.id);
   const deletion = useRecordMutation('driver', deleteDriver);
   const removal = driver.has_bookings ? 'deactivation' : 'deletion';
@@ -41,7 +41,7 @@ export function DriverMenu({ driver }: { driver: Driver }): ReactElement | null 
     }
     const outcome = await removeDriver();
     if (outcome === 'deleted') {
-      navigation.goBack();
+      goBackIfFocused();
     }
     showSuccess(t(`drivers.outcomes.${outcome}`));
   }

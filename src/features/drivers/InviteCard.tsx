@@ -78,7 +78,7 @@ export function InviteCard({ driver }: { driver: Driver }): ReactElement {
 
   async function inviteDriver(): Promise<void> {
     if (isFirstInvite) {
-      // The code appears in place of the button, where a snackbar would cover it on a small phone.
+      // The code replaces the button, where a snackbar would cover it on a small phone.
       await creation.mutateAsync();
       return;
     }

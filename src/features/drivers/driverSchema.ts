@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
-import { requiredText, withMessage } from '@/utils/fieldSchemas';
+import { requiredChoice, requiredText } from '@/utils/fieldSchemas';
 
 export const driverSchema = z.object({
   name: requiredText,
   phone: requiredText,
   licence_no: requiredText,
-  licence_expiry: z.string().min(1, withMessage('required')),
+  licence_expiry: requiredChoice,
   vehicle: requiredText,
   plate: requiredText.toUpperCase(),
 });

@@ -5,13 +5,22 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { fetchDriver, fetchDrivers, updateDriver, type DriverFilter } from '@/api/drivers';
+import { createOrUpdate } from '@/api/createOrUpdate';
+import {
+  createDriver,
+  fetchDriver,
+  fetchDrivers,
+  updateDriver,
+  type DriverFilter,
+} from '@/api/drivers';
 import { findCachedItem, usePagedQuery, type PagedQuery } from '@/api/pagination';
 import { queryRoots } from '@/api/queryKeys';
 import type { Driver } from '@/api/types';
 import { useRecordMutation } from '@/api/useRecordMutation';
+import { useRecordId } from '@/hooks/useRecordId';
+import { applyChangedFields } from '@/utils/changedFields';
 
-import { driverSchema } from './driverSchema';
+import { driverSchema, type DriverFields } from './driverSchema';
 
 const driverListsKey = [queryRoots.drivers, 'list'] as const;
 
@@ -32,6 +41,26 @@ export function useDriver(id: string): UseQueryResult<Driver> {
     queryFn: () => fetchDriver(id),
     placeholderData: () => findCachedItem<Driver>(queryClient, driverListsKey, id),
   });
+}
+
+/** Saves the changes to `driver`, or creates a driver when there is none. */
+export function useDriverSave(
+  driver: Driver | undefined,
+): UseMutationResult<Driver, Error, DriverFields> {
+  const newId = useRecordId();
+
+  async function saveDriver(fields: DriverFields): Promise<Driver> {
+    if (!driver) {
+      return createOrUpdate(createDriver, updateDriver, newId, fields);
+    }
+    const latestFields = driverSchema.parse(await fetchDriver(driver.id));
+    return updateDriver(
+      driver.id,
+      applyChangedFields(driverSchema.parse(driver), fields, latestFields),
+    );
+  }
+
+  return useRecordMutation('driver', saveDriver, getDriverKey);
 }
 
 /** Sets the driver's `active` flag. PUT replaces every field, so they are read afresh first. */

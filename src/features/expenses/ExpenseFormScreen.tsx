@@ -40,7 +40,7 @@ function EditExpenseForm({ expenseId }: { expenseId: string }): ReactElement {
 
 function ExpenseForm({ expense, booking }: ExpenseFormOptions): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, closeForm } = useExpenseForm({ expense, booking });
+  const { form, submit, leaveForm } = useExpenseForm({ expense, booking });
   const { control, formState } = form;
   const cents = parseCents(useWatch({ control, name: 'amount_cents' }));
   const submitKey = expense ? 'payments.saveAmount' : 'payments.recordAmount';
@@ -48,7 +48,7 @@ function ExpenseForm({ expense, booking }: ExpenseFormOptions): ReactElement {
   return (
     <FormScreen
       title={t(expense ? 'finance.expense.edit' : 'finance.expense.record')}
-      actions={expense && <DeleteExpenseButton expense={expense} onDeleted={closeForm} />}
+      actions={expense && <DeleteExpenseButton expense={expense} onDeleted={leaveForm} />}
       formState={formState}
       submit={{
         label: cents ? t(submitKey, { amount: formatMoney(cents) }) : t('common.save'),

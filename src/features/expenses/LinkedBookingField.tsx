@@ -14,11 +14,14 @@ interface LinkedBookingFieldProps {
 export function LinkedBookingField({ control }: LinkedBookingFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { field: idField, fieldState } = useController({ control, name: 'booking_id' });
+  const {
+    field: { ref, onChange: setBookingId },
+    fieldState,
+  } = useController({ control, name: 'booking_id' });
   const { field: codeField } = useController({ control, name: 'booking_code' });
 
   function selectBooking(booking: LinkedBooking | null): void {
-    idField.onChange(booking?.id ?? '');
+    setBookingId(booking?.id ?? '');
     codeField.onChange(booking?.code ?? '');
     setIsPickerOpen(false);
   }
@@ -26,6 +29,7 @@ export function LinkedBookingField({ control }: LinkedBookingFieldProps): ReactE
   return (
     <>
       <SelectField
+        ref={ref}
         isOptional
         icon="car-sport-outline"
         label={t('finance.expense.fields.booking')}

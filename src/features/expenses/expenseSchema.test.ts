@@ -2,7 +2,7 @@ import '@/i18n';
 
 import { changeLanguage } from 'i18next';
 
-import amountInput from '@/testing/amountInputCases.json';
+import { describeAmountField } from '@/testing/describeAmountField';
 
 import { expenseSchema, getExpenseValues, getNewExpenseValues } from './expenseSchema';
 
@@ -10,26 +10,13 @@ function parseForm(values = {}) {
   return expenseSchema.safeParse({ ...getNewExpenseValues(), amount_cents: '150', ...values });
 }
 
+describeAmountField(
+  'expense amount',
+  (input) => parseForm({ amount_cents: input }).data?.amount_cents ?? null,
+);
+
 describe.each(['en', 'pt-BR'])('expenseSchema in %s', (language) => {
-  const cases = amountInput.cases.filter(({ locale = language }) => locale === language);
-
   beforeEach(() => changeLanguage(language));
-
-  it.each(cases.filter(({ expected_cents }) => expected_cents !== null))(
-    'parses the amount "$input" as $expected_cents cents',
-    ({ input, expected_cents }) => {
-      expect(parseForm({ amount_cents: input }).data?.amount_cents).toBe(expected_cents);
-    },
-  );
-
-  it.each(cases.filter(({ expected_cents }) => expected_cents === null))(
-    'rejects the amount "$input" at its field',
-    ({ input }) => {
-      expect(parseForm({ amount_cents: input }).error?.issues).toMatchObject([
-        { path: ['amount_cents'] },
-      ]);
-    },
-  );
 
   it('leaves an expense unchanged when its form is saved without edits', () => {
     const fields = {

@@ -1,16 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createOrUpdate } from '@/api/createOrUpdate';
 import { hasErrorStatus } from '@/api/errors';
-import { createExpense, updateExpense } from '@/api/expenses';
+import { createExpense, fetchExpense, updateExpense } from '@/api/expenses';
 import type { Expense } from '@/api/types';
 import { useRecordMutation } from '@/api/useRecordMutation';
+import { editResetOptions } from '@/components/form/editResetOptions';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useSubmit } from '@/hooks/useSubmit';
 import { showSuccess } from '@/store/snackbar';
+import { applyChangedFields } from '@/utils/changedFields';
+import { SubmitError } from '@/utils/errorMessages';
 import { formatMoney } from '@/utils/money';
 
 import {
@@ -34,48 +37,50 @@ interface ExpenseFormState {
   form: UseFormReturn<ExpenseValues, unknown, ExpenseFields>;
   submit(): Promise<void>;
   /** Leaves the screen without asking about unsaved changes. */
-  closeForm(): void;
+  leaveForm(): void;
+}
+
+function getExpenseFields(expense: Expense): ExpenseFields {
+  return expenseSchema.parse(getExpenseValues(expense));
 }
 
 export function useExpenseForm({ expense, booking }: ExpenseFormOptions): ExpenseFormState {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const newId = useRecordId();
   const form = useForm({
     resolver: zodResolver(expenseSchema),
     defaultValues: expense ? getExpenseValues(expense) : getNewExpenseValues(booking),
-    // The form opens on a cached expense. A newer one replaces the fields that are not dirty.
     values: expense && getExpenseValues(expense),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: editResetOptions,
   });
-  const allowExit = useDiscardGuard(form.formState.isDirty);
-  const { mutateAsync: saveExpense } = useRecordMutation(
-    'expense',
-    (fields: ExpenseFields) =>
-      expense ? updateExpense(expense.id, fields) : createExpense({ id: newId, ...fields }),
-    getExpenseKey,
-  );
+  const leaveForm = useDiscardGuard(form.formState);
 
-  function closeForm(): void {
-    allowExit();
-    navigation.goBack();
+  async function saveExpense(fields: ExpenseFields): Promise<Expense> {
+    if (!expense) {
+      return createOrUpdate(createExpense, updateExpense, newId, fields);
+    }
+    const latestFields = getExpenseFields(await fetchExpense(expense.id));
+    return updateExpense(
+      expense.id,
+      applyChangedFields(getExpenseFields(expense), fields, latestFields),
+    );
   }
+
+  const { mutateAsync } = useRecordMutation('expense', saveExpense, getExpenseKey);
 
   const submit = useSubmit(form, async (fields) => {
     try {
-      await saveExpense(fields);
+      await mutateAsync(fields);
     } catch (error) {
       // If the expense itself is missing, its refetch replaces the form with the deleted state.
-      if (fields.booking_id && hasErrorStatus(error, 404)) {
-        form.setError('booking_id', { message: t('finance.expense.booking.deleted') });
-        return;
-      }
-      throw error;
+      throw fields.booking_id && hasErrorStatus(error, 404)
+        ? new SubmitError(t('finance.expense.booking.deleted'), 'booking_id')
+        : error;
     }
     const amount = formatMoney(fields.amount_cents);
     showSuccess(expense ? t('finance.expense.updated') : t('finance.expense.recorded', { amount }));
-    closeForm();
+    leaveForm();
   });
 
-  return { form, submit, closeForm };
+  return { form, submit, leaveForm };
 }

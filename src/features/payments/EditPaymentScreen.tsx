@@ -1,25 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { updatePayment } from '@/api/payments';
 import type { Payment } from '@/api/types';
-import { useRecordMutation } from '@/api/useRecordMutation';
 import { AmountCard } from '@/components/form/AmountCard';
+import { editResetOptions } from '@/components/form/editResetOptions';
 import { FormScreen } from '@/components/form/FormScreen';
 import { QueryScreen } from '@/components/QueryScreen';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { StackScreenProps } from '@/navigation/types';
 import { showSuccess } from '@/store/snackbar';
-import { formatAmount, formatMoney, parseCents } from '@/utils/money';
+import { formatMoney, parseCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { MethodAndDateFields, NoteField } from './PaymentFields';
-import { paymentSchema, type PaymentFields } from './paymentSchema';
-import { getPaymentKey, usePayment } from './queries';
+import { getPaymentValues, paymentSchema } from './paymentSchema';
+import { usePayment, usePaymentUpdate } from './queries';
 
 export function EditPaymentScreen({ route }: StackScreenProps<'EditPayment'>): ReactElement {
   const { t } = useTranslation();
@@ -38,29 +36,19 @@ export function EditPaymentScreen({ route }: StackScreenProps<'EditPayment'>): R
 
 function EditPaymentForm({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(paymentSchema),
-    defaultValues: {
-      amount_cents: formatAmount(payment.amount_cents),
-      method: payment.method,
-      paid_at: payment.paid_at,
-      note: payment.note ?? '',
-    },
+    values: getPaymentValues(payment),
+    resetOptions: editResetOptions,
   });
   const { control, formState } = form;
   const cents = parseCents(useWatch({ control, name: 'amount_cents' }));
-  const allowExit = useDiscardGuard(formState.isDirty);
-  const update = useRecordMutation(
-    'payment',
-    (fields: PaymentFields) => updatePayment(payment.id, fields),
-    getPaymentKey,
-  );
+  const leaveForm = useDiscardGuard(formState);
+  const update = usePaymentUpdate(payment);
   const submit = useSubmit(form, async (fields) => {
     await update.mutateAsync(fields);
     showSuccess(t('payments.updated'));
-    allowExit();
-    navigation.goBack();
+    leaveForm();
   });
 
   return (

@@ -7,8 +7,10 @@ import { Chip } from '@/components/Chip';
 import { AmountCard } from '@/components/form/AmountCard';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Row } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { QueryScreen } from '@/components/QueryScreen';
 import { useBooking } from '@/features/bookings/queries';
+import { useFrozenValue } from '@/hooks/useFrozenValue';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { StackScreenProps } from '@/navigation/types';
 import { formatAmount, formatMoney } from '@/utils/money';
@@ -30,21 +32,26 @@ export function RecordPaymentScreen({ route }: StackScreenProps<'RecordPayment'>
       title={t('payments.record')}
       skeleton={['card', 'card']}
     >
-      {(booking) => <RecordPaymentForm booking={booking} />}
+      {(booking) => <RecordPaymentForm latestBooking={booking} />}
     </QueryScreen>
   );
 }
 
-function RecordPaymentForm({ booking }: { booking: Booking }): ReactElement {
+function RecordPaymentForm({ latestBooking }: { latestBooking: Booking }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: bookingId, balance_due_cents: balanceCents } = booking;
-  const { paymentId, form, cents, submitButton, record } = useNewPaymentForm(balanceCents, {
-    bookingId,
-  });
+  const bookingId = latestBooking.id;
+  const { paymentId, form, cents, submitButton, recordPayment } = useNewPaymentForm(
+    latestBooking.balance_due_cents,
+    { bookingId },
+  );
   const { control, formState } = form;
+  // A live update can report this very payment before its response arrives.
+  const booking = useFrozenValue(latestBooking, formState.isSubmitting);
+  const balanceCents = booking.balance_due_cents;
+  const isCancelled = booking.status === 'cancelled';
   const submit = useSubmit(form, (fields) =>
-    record({
+    recordPayment({
       type: 'single',
       body: { id: paymentId, booking_id: bookingId, ...fields },
       clientId: booking.client_id,
@@ -68,9 +75,16 @@ function RecordPaymentForm({ booking }: { booking: Booking }): ReactElement {
     <FormScreen
       title={t('payments.record')}
       formState={formState}
-      submit={{ ...submitButton, onPress: submit }}
+      submit={{ ...submitButton, disabled: submitButton.disabled || isCancelled, onPress: submit }}
     >
       <PendingPaymentNotices bookingId={bookingId} excludedId={paymentId} />
+      {balanceCents === 0 && (
+        <Notice
+          tone={isCancelled ? 'error' : 'success'}
+          icon={isCancelled ? 'close-circle-outline' : 'checkmark-circle-outline'}
+          title={t(isCancelled ? 'errors.booking_cancelled' : 'payments.alreadyPaid')}
+        />
+      )}
       <PaymentBookingCard booking={booking} />
       <AmountCard
         control={control}
@@ -78,7 +92,7 @@ function RecordPaymentForm({ booking }: { booking: Booking }): ReactElement {
         label={t('payments.fields.amount')}
         hint={describeRemainder(balanceCents, cents, t('payments.settlesBooking'))}
       >
-        {cents !== balanceCents && (
+        {cents !== balanceCents && !isCancelled && (
           <Row wrap justify="center">
             {balanceCents > 0 && (
               <Chip

@@ -8,7 +8,7 @@ export function describeRemainder(
   cents: number | null,
   settledText: string,
 ): string | undefined {
-  if (!cents) {
+  if (!cents || balanceCents === 0) {
     return undefined;
   }
   if (cents === balanceCents) {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { PaymentMethod } from '@/api/types';
+import type { Payment, PaymentMethod } from '@/api/types';
 import { usePreferencesStore } from '@/store/preferences';
 import { getToday } from '@/utils/dates';
 import { amountCents, optionalText } from '@/utils/fieldSchemas';
@@ -30,5 +30,14 @@ export function getNewPaymentValues(cents: number): PaymentValues {
     method: usePreferencesStore.getState().lastPaymentMethod,
     paid_at: getToday(),
     note: '',
+  };
+}
+
+export function getPaymentValues(payment: Payment): PaymentValues {
+  return {
+    amount_cents: formatAmount(payment.amount_cents),
+    method: payment.method,
+    paid_at: payment.paid_at,
+    note: payment.note ?? '',
   };
 }

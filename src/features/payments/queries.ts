@@ -2,13 +2,18 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { fetchPayment, fetchPaymentBatch } from '@/api/payments';
+import { fetchPayment, fetchPaymentBatch, updatePayment } from '@/api/payments';
 import { queryRoots } from '@/api/queryKeys';
 import type { BookingDetail, Payment, PaymentBatch } from '@/api/types';
+import { useRecordMutation } from '@/api/useRecordMutation';
 import { bookingDetailsKey } from '@/features/bookings/queries';
+import { applyChangedFields } from '@/utils/changedFields';
+
+import { getPaymentValues, paymentSchema, type PaymentFields } from './paymentSchema';
 
 export function getPaymentKey({ id }: { id: string }): readonly unknown[] {
   return [queryRoots.payments, 'detail', id];
@@ -28,6 +33,24 @@ export function usePayment(id: string): UseQueryResult<Payment> {
     queryFn: () => fetchPayment(id),
     placeholderData: () => findPaymentInBookings(queryClient, id),
   });
+}
+
+function getPaymentFields(payment: Payment): PaymentFields {
+  return paymentSchema.parse(getPaymentValues(payment));
+}
+
+export function usePaymentUpdate(
+  payment: Payment,
+): UseMutationResult<Payment, Error, PaymentFields> {
+  async function savePayment(fields: PaymentFields): Promise<Payment> {
+    const latestFields = getPaymentFields(await fetchPayment(payment.id));
+    return updatePayment(
+      payment.id,
+      applyChangedFields(getPaymentFields(payment), fields, latestFields),
+    );
+  }
+
+  return useRecordMutation('payment', savePayment, getPaymentKey);
 }
 
 export function usePaymentBatch(id: string): UseQueryResult<PaymentBatch> {

@@ -3,11 +3,7 @@ import { t } from 'i18next';
 import type { Payment } from '@/api/types';
 import { formatDate } from '@/utils/dates';
 import { formatMoney, sumCents } from '@/utils/money';
-import { joinLines } from '@/utils/text';
-
-function formatLine(label: string, value: string): string {
-  return `${label}: ${value}`;
-}
+import { formatLabelledLine, joinLines } from '@/utils/text';
 
 /** The payments of a batch share these values unless one of them was edited. */
 function joinDistinct(payments: Payment[], getText: (payment: Payment) => string): string {
@@ -15,7 +11,7 @@ function joinDistinct(payments: Payment[], getText: (payment: Payment) => string
 }
 
 function describeAllocation(payment: Payment): string {
-  return formatLine(
+  return formatLabelledLine(
     payment.booking_code,
     t('payments.receipt.batchLine', {
       amount: formatMoney(payment.amount_cents),
@@ -34,24 +30,24 @@ export function buildReceipt(companyName: string, allPayments: Payment[]): strin
     companyName,
     t('payments.receipt.title'),
     '',
-    formatLine(
+    formatLabelledLine(
       t('clients.client'),
       joinDistinct(payments, (payment) => payment.client_name),
     ),
-    formatLine(
+    formatLabelledLine(
       t('payments.receipt.booking', { count: payments.length }),
       joinDistinct(payments, (payment) => payment.booking_code),
     ),
-    formatLine(t('payments.receipt.amount'), formatMoney(totalCents)),
-    formatLine(
+    formatLabelledLine(t('payments.receipt.amount'), formatMoney(totalCents)),
+    formatLabelledLine(
       t('payments.fields.method'),
       joinDistinct(payments, (payment) => t(`payments.methods.${payment.method}`)),
     ),
-    formatLine(
+    formatLabelledLine(
       t('payments.fields.date'),
       joinDistinct(payments, (payment) => formatDate(payment.paid_at, 'longDate')),
     ),
-    formatLine(t('payments.receipt.remainingBalance'), formatMoney(remainingCents)),
+    formatLabelledLine(t('payments.receipt.remainingBalance'), formatMoney(remainingCents)),
     ...(payments.length > 1 ? ['', ...payments.map(describeAllocation)] : []),
   );
 }

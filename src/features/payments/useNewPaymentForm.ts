@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +32,7 @@ interface NewPaymentForm {
   isAmountFixed: boolean;
   submitButton: Omit<ButtonProps, 'onPress'>;
   /** Sends the payment and leaves the screen. Rejects, and stays, if the server refuses it. */
-  record(submission: PaymentSubmission): Promise<void>;
+  recordPayment(submission: PaymentSubmission): Promise<void>;
 }
 
 /** What recording one payment and recording a batch have in common. */
@@ -42,7 +41,6 @@ export function useNewPaymentForm(
   scope: PendingPaymentScope,
 ): NewPaymentForm {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const paymentId = useRecordId();
   const delivery = useRecordMutation('payment', deliverPayment);
   const { shareReceipt } = useShareReceipt();
@@ -50,8 +48,8 @@ export function useNewPaymentForm(
     resolver: zodResolver(paymentSchema),
     defaultValues: getNewPaymentValues(suggestedCents),
   });
-  const { isDirty, dirtyFields, isSubmitting, isSubmitted } = form.formState;
-  const allowExit = useDiscardGuard(isDirty);
+  const { dirtyFields, isSubmitting, isSubmitted } = form.formState;
+  const leaveForm = useDiscardGuard(form.formState);
   const cents = parseCents(useWatch({ control: form.control, name: 'amount_cents' }));
   // Entering an unconfirmed payment again under a new id is how it would be recorded twice.
   const isBlocked = usePendingPayments(scope).some(({ body }) => body.id !== paymentId);
@@ -65,7 +63,7 @@ export function useNewPaymentForm(
     }
   }, [form, isAmountFixed, suggestedCents]);
 
-  async function record(submission: PaymentSubmission): Promise<void> {
+  async function recordPayment(submission: PaymentSubmission): Promise<void> {
     try {
       const payments = await delivery.mutateAsync(submission);
       usePreferencesStore.setState({ lastPaymentMethod: submission.body.method });
@@ -79,11 +77,7 @@ export function useNewPaymentForm(
       }
       showFailure(t('payments.pending.unknownOutcome'));
     }
-    allowExit();
-    // The operator may have left while the request was in flight.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    leaveForm();
   }
 
   const label = cents
@@ -94,7 +88,7 @@ export function useNewPaymentForm(
     form,
     cents,
     isAmountFixed,
-    record,
+    recordPayment,
     submitButton: { label: isBlocked ? t('payments.pending.blocked') : label, disabled: isBlocked },
   };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useAccount } from '@/features/auth/useAccount';
 import { useDeviceServices } from '@/services/DeviceServicesContext';
+import { rejectIfSessionEnds } from '@/store/session';
 import { showError } from '@/utils/errorMessages';
 
 import { fetchPayments } from './pending/paymentDelivery';
@@ -23,7 +24,8 @@ export function useShareReceipt(): ReceiptSharing {
   async function shareReceipt(type: PaymentRequest['type'], id: string): Promise<void> {
     setIsPending(true);
     try {
-      await sharing.shareText(buildReceipt(account.company_name, await fetchPayments(type, id)));
+      const payments = await rejectIfSessionEnds(fetchPayments(type, id));
+      await sharing.shareText(buildReceipt(account.company_name, payments));
     } catch (error) {
       showError(error);
     } finally {

@@ -7,7 +7,7 @@ import { Screen, ScrollContent } from '@/components/Screen';
 import { useAccount } from '@/features/auth/useAccount';
 import { statusTones } from '@/features/bookings/StatusBadge';
 
-import { formatOptionalDistance, MileageCard, OdometerReading } from './MileageCard';
+import { formatDistanceOrDash, MileageCard, OdometerReading } from './MileageCard';
 import { getTripHeaderProps } from './tripHeader';
 import { TripOverview } from './TripOverview';
 
@@ -47,7 +47,7 @@ export function ClosedTrip({ trip, dataUpdatedAt, refetch }: ClosedTripProps): R
                 kilometres={trip.odometer_end}
               />
             }
-            distance={formatOptionalDistance(trip.distance_km)}
+            distance={formatDistanceOrDash(trip.distance_km)}
           />
         )}
       </ScrollContent>

@@ -17,7 +17,7 @@ function useIsStacked(): boolean {
   return width < MIN_SIDE_BY_SIDE_WIDTH * fontScale;
 }
 
-export function formatOptionalDistance(kilometres: number | null): string {
+export function formatDistanceOrDash(kilometres: number | null): string {
   return kilometres === null ? '—' : formatDistance(kilometres);
 }
 
@@ -40,7 +40,7 @@ export function OdometerReading({
         {label}
       </AppText>
       <View style={isBesideField && !isStacked && styles.fieldHeight}>
-        <AppText variant="heading">{formatOptionalDistance(kilometres)}</AppText>
+        <AppText variant="heading">{formatDistanceOrDash(kilometres)}</AppText>
       </View>
     </Column>
   );

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { DriverBooking } from '@/api/types';
+import { editResetOptions } from '@/components/form/editResetOptions';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Column } from '@/components/Layout';
 import { LocationNotice } from '@/features/tracking/LocationNotice';
@@ -45,9 +46,9 @@ export function OpenTrip({ trip, nextStatus, dataUpdatedAt }: OpenTripProps): Re
   const form = useForm({
     resolver: zodResolver(isStarting ? startSchema : createFinishSchema(trip.odometer_start)),
     values: getOdometerValues(trip),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: editResetOptions,
   });
-  useDiscardGuard(form.formState.isDirty);
+  useDiscardGuard(form.formState);
   const submit = useSubmit(form, async (readings) => {
     await changeStatus({ status: nextStatus, ...readings });
     showSuccess(t(step.success));

@@ -49,6 +49,7 @@ export const bookings = {
     chooseClient: 'Choose or add a client',
     notesHint: 'The driver sees these notes.',
     distanceHint: 'Type it only when you have no odometer readings.',
+    personDeleted: 'The client or the driver was deleted. Choose again and save.',
     paidHint: '{{amount}} already paid',
     created: 'Booking {{code}} saved',
     updated: 'Booking updated',

@@ -32,7 +32,7 @@ export const auth: Translation<typeof english> = {
   },
   reset: {
     title: 'Redefina\na sua senha',
-    subtitle: 'Enviamos um código por e-mail para você criar outra.',
+    subtitle: 'Vamos enviar um código por e-mail para você criar outra.',
     sendCode: 'Enviar código',
     codeSent: 'Se {{email}} tiver uma conta, o código já está a caminho.',
     code: 'Código',

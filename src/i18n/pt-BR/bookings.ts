@@ -52,6 +52,7 @@ export const bookings: Translation<typeof english> = {
     chooseClient: 'Escolher ou cadastrar cliente',
     notesHint: 'O motorista vê estas observações.',
     distanceHint: 'Preencha só se não tiver o km inicial e o final.',
+    personDeleted: 'O cliente ou o motorista foi excluído. Escolha de novo e salve.',
     paidHint: '{{amount}} já pagos',
     created: 'Reserva {{code}} salva',
     updated: 'Reserva atualizada',

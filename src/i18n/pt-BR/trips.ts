@@ -42,7 +42,7 @@ export const trips: Translation<typeof english> = {
     queued: 'Sua localização será enviada quando a conexão voltar.',
     notShared: 'Localização não compartilhada',
     unavailable: 'O celular não encontrou sua posição. Confira se a localização está ligada.',
-    openSettings: 'Abrir ajustes',
+    openSettings: 'Abrir configurações',
   },
   map: {
     label: 'Mapa com a última posição do motorista',

@@ -7,8 +7,10 @@ import type { Booking, BookingDetail } from '@/api/types';
 import { useRecordMutation } from '@/api/useRecordMutation';
 import { ActionMenu } from '@/components/ActionMenu';
 import { deleteStoredDocuments } from '@/features/documents/storedDocuments';
+import { useGoBackIfFocused } from '@/hooks/useGoBackIfFocused';
 import { useDeviceServices } from '@/services/DeviceServicesContext';
 import { requestConfirmation } from '@/store/confirmation';
+import { rejectIfSessionEnds } from '@/store/session';
 import { showSuccess } from '@/store/snackbar';
 import { showError } from '@/utils/errorMessages';
 import { formatMoney } from '@/utils/money';
@@ -17,6 +19,7 @@ import { joinLines } from '@/utils/text';
 export function BookingMenu({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const { fileStorage } = useDeviceServices();
   const deletion = useRecordMutation('booking', deleteBooking);
   const { id, code } = booking;
@@ -36,9 +39,9 @@ export function BookingMenu({ booking }: { booking: Booking }): ReactElement {
 
   async function deleteAfterConfirmation(): Promise<void> {
     // The confirmation states the money that will leave the totals, so it must not be cached.
-    if (await confirmDeletion(await fetchBooking(id))) {
+    if (await confirmDeletion(await rejectIfSessionEnds(fetchBooking(id)))) {
       await deletion.mutateAsync(id);
-      navigation.goBack();
+      goBackIfFocused();
       showSuccess(t('bookings.deletion.success'));
       await deleteStoredDocuments(fileStorage, booking);
     }

@@ -13,7 +13,7 @@ import { RouteLine } from '../RouteLine';
 import { StatusControl } from './StatusControl';
 import { StatusTimeline } from './StatusTimeline';
 
-function formatOptionalDistance(kilometres: number | null): string | null {
+function formatDistanceIfPresent(kilometres: number | null): string | null {
   return kilometres === null ? null : formatDistance(kilometres);
 }
 
@@ -24,9 +24,9 @@ export function TripDetailsCard({ booking }: { booking: BookingDetail }): ReactE
     ['flight', booking.flight_no],
     ['passengers', String(booking.passengers)],
     ['vehicle', booking.vehicle],
-    ['odometerStart', formatOptionalDistance(booking.odometer_start)],
-    ['odometerEnd', formatOptionalDistance(booking.odometer_end)],
-    ['distance', formatOptionalDistance(booking.distance_km)],
+    ['odometerStart', formatDistanceIfPresent(booking.odometer_start)],
+    ['odometerEnd', formatDistanceIfPresent(booking.odometer_end)],
+    ['distance', formatDistanceIfPresent(booking.distance_km)],
   ] as const;
 
   return (

@@ -23,7 +23,7 @@ const statusIcons: Record<BookingStatus, IconName> = {
 /** One action for each status that the server allows next. */
 export function useStatusActions(booking: Booking): { actions: SheetAction[]; isPending: boolean } {
   const { t } = useTranslation();
-  const { mutate, isPending } = useRecordMutation(
+  const { mutateAsync, isPending } = useRecordMutation(
     'booking',
     (status: BookingStatus) => changeBookingStatus(booking.id, { status }),
     getBookingKey,
@@ -42,7 +42,7 @@ export function useStatusActions(booking: Booking): { actions: SheetAction[]; is
   async function changeStatus(status: BookingStatus): Promise<void> {
     if (status !== 'cancelled' || (await confirmCancellation())) {
       const message = t('bookings.status.changed', { status: t(`bookings.statuses.${status}`) });
-      mutate(status, { onSuccess: () => showSuccess(message), onError: showError });
+      await mutateAsync(status).then(() => showSuccess(message), showError);
     }
   }
 

@@ -8,9 +8,9 @@ import { getMonthRange, getWeekRange, type DateRange } from '@/utils/dates';
 export const presetPeriods = ['today', 'week', 'month'] as const;
 
 /** A preset follows the calendar; a `DateRange` is a custom period. */
-export type Period = (typeof presetPeriods)[number] | DateRange;
+type Period = (typeof presetPeriods)[number] | DateRange;
 
-export function getPeriodRange(period: Period, today: string): DateRange {
+function getPeriodRange(period: Period, today: string): DateRange {
   switch (period) {
     case 'today':
       return { start_date: today, end_date: today };

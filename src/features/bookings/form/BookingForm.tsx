@@ -3,14 +3,16 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Booking } from '@/api/types';
+import { hasErrorStatus } from '@/api/errors';
 import { DateField } from '@/components/form/DateField';
+import { editResetOptions } from '@/components/form/editResetOptions';
 import { FieldPair } from '@/components/form/FieldPair';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { SectionHeader } from '@/components/Section';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSubmit } from '@/hooks/useSubmit';
+import { SubmitError } from '@/utils/errorMessages';
 import { CURRENCY_SYMBOL } from '@/utils/money';
 
 import { bookingSchema, type BookingFields, type BookingValues } from './bookingSchema';
@@ -20,27 +22,36 @@ import { ClientField, DriverField } from './PersonFields';
 interface BookingFormProps {
   title: string;
   subtitle?: string;
-  initialValues: BookingValues;
+  values: BookingValues;
   priceHint?: string;
-  save(fields: BookingFields): Promise<Booking>;
-  onSaved(booking: Booking): void;
+  save(fields: BookingFields): Promise<unknown>;
+  /** Leaves the screen after a save. Defaults to going back. */
+  onSaved?(): void;
 }
 
 export function BookingForm({
-  initialValues,
+  values,
   priceHint,
   save,
   onSaved,
   ...headerProps
 }: BookingFormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(bookingSchema), defaultValues: initialValues });
+  const form = useForm({
+    resolver: zodResolver(bookingSchema),
+    values,
+    resetOptions: editResetOptions,
+  });
   const { control, formState } = form;
-  const allowExit = useDiscardGuard(formState.isDirty);
+  const leaveForm = useDiscardGuard(formState);
   const submit = useSubmit(form, async (fields) => {
-    const booking = await save(fields);
-    allowExit();
-    onSaved(booking);
+    try {
+      await save(fields);
+    } catch (error) {
+      // If the booking itself is missing, its refetch replaces the form with the deleted state.
+      throw hasErrorStatus(error, 404) ? new SubmitError(t('bookings.form.personDeleted')) : error;
+    }
+    leaveForm(onSaved);
   });
 
   return (

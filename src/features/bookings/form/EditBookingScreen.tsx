@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { updateBooking } from '@/api/bookings';
@@ -31,12 +30,10 @@ export function EditBookingScreen({ route }: StackScreenProps<'EditBooking'>): R
 
 function EditBookingForm({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  // Frozen when the form opens: a live update must not count as the operator's change.
-  const [initialValues] = useState(() => toBookingValues(booking));
+  const values = toBookingValues(booking);
   const update = useRecordMutation(
     'booking',
-    (fields: BookingFields) => updateBooking(booking.id, getChangedFields(initialValues, fields)),
+    (fields: BookingFields) => updateBooking(booking.id, getChangedFields(values, fields)),
     getBookingKey,
   );
   const paidHint = t('bookings.form.paidHint', { amount: formatMoney(booking.paid_cents) });
@@ -45,12 +42,11 @@ function EditBookingForm({ booking }: { booking: Booking }): ReactElement {
     <BookingForm
       title={t('bookings.form.editTitle')}
       subtitle={booking.code}
-      initialValues={initialValues}
+      values={values}
       priceHint={booking.paid_cents > 0 ? paidHint : undefined}
-      save={update.mutateAsync}
-      onSaved={() => {
+      save={async (fields) => {
+        await update.mutateAsync(fields);
         showSuccess(t('bookings.form.updated'));
-        navigation.goBack();
       }}
     />
   );

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createBooking } from '@/api/bookings';
+import { createBooking, updateBooking } from '@/api/bookings';
+import { createOrUpdate } from '@/api/createOrUpdate';
 import { useRecordMutation } from '@/api/useRecordMutation';
 import { useRecordId } from '@/hooks/useRecordId';
 import type { StackScreenProps } from '@/navigation/types';
@@ -9,7 +10,7 @@ import { showSuccess } from '@/store/snackbar';
 
 import { getBookingKey } from '../queries';
 import { BookingForm } from './BookingForm';
-import { toBookingValues } from './bookingSchema';
+import { toBookingValues, type BookingFields } from './bookingSchema';
 
 export function NewBookingScreen({
   navigation,
@@ -17,18 +18,26 @@ export function NewBookingScreen({
 }: StackScreenProps<'NewBooking'>): ReactElement {
   const { t } = useTranslation();
   const id = useRecordId();
-  const creation = useRecordMutation('booking', createBooking, getBookingKey);
+  const creation = useRecordMutation(
+    'booking',
+    (fields: BookingFields) => createOrUpdate(createBooking, updateBooking, id, fields),
+    getBookingKey,
+  );
   const client = route.params?.client;
+  // Computed once, so that the default date does not change at midnight.
+  const [values] = useState(() =>
+    toBookingValues({ client_id: client?.id, client_name: client?.name }),
+  );
 
   return (
     <BookingForm
       title={t('bookings.new')}
-      initialValues={toBookingValues({ client_id: client?.id, client_name: client?.name })}
-      save={(fields) => creation.mutateAsync({ id, ...fields })}
-      onSaved={({ code }) => {
+      values={values}
+      save={async (fields) => {
+        const { code } = await creation.mutateAsync(fields);
         showSuccess(t('bookings.form.created', { code }));
-        navigation.replace('BookingDetail', { bookingId: id });
       }}
+      onSaved={() => navigation.replace('BookingDetail', { bookingId: id })}
     />
   );
 }

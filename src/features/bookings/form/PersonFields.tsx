@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type Control, type RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/form/SelectField';
@@ -14,7 +14,7 @@ export interface BookingFieldProps {
 
 interface PersonField {
   id: string;
-  fieldProps: { valueText: string; error?: string; onPress(): void };
+  fieldProps: { ref: RefCallBack; valueText: string; error?: string; onPress(): void };
   isPickerOpen: boolean;
   pickerProps: { onSelect(person: { id: string; name: string } | null): void; onDismiss(): void };
 }
@@ -30,6 +30,7 @@ function usePersonField(
     id: idField.value,
     isPickerOpen,
     fieldProps: {
+      ref: idField.ref,
       valueText: nameField.value,
       error: fieldState.error?.message,
       onPress: () => setIsPickerOpen(true),

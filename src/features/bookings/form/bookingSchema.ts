@@ -10,6 +10,7 @@ import {
   optionalOdometer,
   optionalText,
   priceCents,
+  requiredChoice,
   requiredText,
   withMessage,
 } from '@/utils/fieldSchemas';
@@ -24,8 +25,6 @@ const passengerCount = requiredText
       Number.isInteger(count) && count >= passengerLimits.min && count <= passengerLimits.max,
     withMessage('out_of_range', passengerLimits),
   );
-
-const requiredChoice = z.string().min(1, withMessage('choice_required'));
 
 export const bookingSchema = z
   .object({

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 
 import type { Booking } from '@/api/types';
 import { Button } from '@/components/Button';
 import { AmountCard } from '@/components/form/AmountCard';
 import { Sheet } from '@/components/Sheet';
-import { priceCents, withMessage } from '@/utils/fieldSchemas';
 import { formatAmount, formatMoney } from '@/utils/money';
+
+import { createAllocationSchema } from './allocationSchema';
 
 interface AllocationFormProps {
   booking: Booking;
@@ -34,11 +34,9 @@ export function AllocationSheet({
 function AllocationForm({ booking, cents, onApply }: AllocationFormProps): ReactElement {
   const { t } = useTranslation();
   const balanceCents = booking.balance_due_cents;
-  const schema = z.object({
-    amount: priceCents.pipe(z.number().max(balanceCents, withMessage('amount_exceeds_balance'))),
-  });
+
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createAllocationSchema(balanceCents)),
     defaultValues: { amount: formatAmount(cents) },
   });
   return (

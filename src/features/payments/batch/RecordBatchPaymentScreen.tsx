@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { AmountCard } from '@/components/form/AmountCard';
 import { FormScreen } from '@/components/form/FormScreen';
+import { Notice } from '@/components/Notice';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Section } from '@/components/Section';
 import { useOpenBookings } from '@/features/bookings/queries';
@@ -48,10 +49,10 @@ interface BatchPaymentFormProps {
   bookings: Booking[];
 }
 
-function BatchPaymentForm({ client, bookings }: BatchPaymentFormProps): ReactElement {
+function BatchPaymentForm(props: BatchPaymentFormProps): ReactElement {
   const { t } = useTranslation();
-  const batch = useBatchPaymentForm(client, bookings);
-  const { form, amounts, appliedCents, mismatch, isAdjusted } = batch;
+  const batch = useBatchPaymentForm(props.client, props.bookings);
+  const { form, client, bookings, amounts, appliedCents, mismatch, isAdjusted } = batch;
   const [adjustment, setAdjustment] = useState<{ booking: Booking; cents: number } | null>(null);
   const resetAction = { label: t('payments.batch.reset'), onPress: batch.resetAdjustments };
 
@@ -66,6 +67,13 @@ function BatchPaymentForm({ client, bookings }: BatchPaymentFormProps): ReactEle
       submit={{ ...batch.submitButton, onPress: batch.submit }}
     >
       <PendingPaymentNotices clientId={client.id} excludedId={batch.paymentId} />
+      {bookings.length === 0 && (
+        <Notice
+          tone="success"
+          icon="checkmark-circle-outline"
+          title={t('payments.batch.nothingOpen')}
+        />
+      )}
       <AmountCard
         control={form.control}
         name="amount_cents"
@@ -83,32 +91,34 @@ function BatchPaymentForm({ client, bookings }: BatchPaymentFormProps): ReactEle
         )}
       </AmountCard>
       <MethodAndDateFields control={form.control} />
-      <Section
-        title={t(`payments.batch.${isAdjusted ? 'appliedAsChosen' : 'appliedOldestFirst'}`)}
-        action={isAdjusted ? resetAction : undefined}
-      >
-        <RowGroup>
-          {bookings.map((booking, index) => {
-            const cents = amounts[index] ?? 0;
-            return (
-              <AllocationRow
-                key={booking.id}
-                booking={booking}
-                cents={cents}
-                onToggle={() =>
-                  cents > 0 ? batch.setBookingAmount(booking, 0) : batch.includeBooking(booking)
-                }
-                onAdjust={() => setAdjustment({ booking, cents })}
-              />
-            );
-          })}
-        </RowGroup>
-        {client.open_booking_count > MAX_BATCH_SIZE && (
-          <AppText variant="caption" color="textTertiary">
-            {t('payments.batch.limit', { count: MAX_BATCH_SIZE })}
-          </AppText>
-        )}
-      </Section>
+      {bookings.length > 0 && (
+        <Section
+          title={t(`payments.batch.${isAdjusted ? 'appliedAsChosen' : 'appliedOldestFirst'}`)}
+          action={isAdjusted ? resetAction : undefined}
+        >
+          <RowGroup>
+            {bookings.map((booking, index) => {
+              const cents = amounts[index] ?? 0;
+              return (
+                <AllocationRow
+                  key={booking.id}
+                  booking={booking}
+                  cents={cents}
+                  onToggle={() =>
+                    cents > 0 ? batch.setBookingAmount(booking, 0) : batch.includeBooking(booking)
+                  }
+                  onAdjust={() => setAdjustment({ booking, cents })}
+                />
+              );
+            })}
+          </RowGroup>
+          {client.open_booking_count > MAX_BATCH_SIZE && (
+            <AppText variant="caption" color="textTertiary">
+              {t('payments.batch.limit', { count: MAX_BATCH_SIZE })}
+            </AppText>
+          )}
+        </Section>
+      )}
       <NoteField control={form.control} />
       {adjustment && (
         <AllocationSheet

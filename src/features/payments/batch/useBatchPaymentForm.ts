@@ -1,15 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError } from '@/api/errors';
 import type { Booking, Client } from '@/api/types';
+import { useFrozenValue } from '@/hooks/useFrozenValue';
 import { useSubmit } from '@/hooks/useSubmit';
+import { SubmitError } from '@/utils/errorMessages';
 import { formatAmount, formatMoney, sumCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { useNewPaymentForm } from '../useNewPaymentForm';
 import { allocatePayment, getIncludedCents, type Overrides } from './allocation';
 
-interface BatchPaymentForm extends Omit<ReturnType<typeof useNewPaymentForm>, 'record'> {
+interface BatchPaymentForm extends Omit<ReturnType<typeof useNewPaymentForm>, 'recordPayment'> {
+  client: Client;
+  bookings: Booking[];
   /** The cents applied to each booking, in the order of the bookings. */
   amounts: number[];
   appliedCents: number;
@@ -23,13 +28,35 @@ interface BatchPaymentForm extends Omit<ReturnType<typeof useNewPaymentForm>, 'r
   submit(): Promise<void>;
 }
 
-export function useBatchPaymentForm(client: Client, bookings: Booking[]): BatchPaymentForm {
+function sumBalances(bookings: Booking[]): number {
+  return sumCents(bookings.map((booking) => booking.balance_due_cents));
+}
+
+/** The server refuses the whole batch when one booking was paid, cancelled or deleted meanwhile. */
+function isStaleAllocationError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    ['amount_exceeds_balance', 'booking_cancelled', 'not_found'].includes(error.body.code)
+  );
+}
+
+export function useBatchPaymentForm(
+  latestClient: Client,
+  latestBookings: Booking[],
+): BatchPaymentForm {
   const { t } = useTranslation();
-  const openCents = sumCents(bookings.map((booking) => booking.balance_due_cents));
   const [overrides, setOverrides] = useState<Overrides>({});
-  const selectedCents = sumCents(allocatePayment(openCents, bookings, overrides));
-  const { record, ...paymentForm } = useNewPaymentForm(selectedCents, { clientId: client.id });
+  const selectedCents = sumCents(
+    allocatePayment(sumBalances(latestBookings), latestBookings, overrides),
+  );
+  const { recordPayment, ...paymentForm } = useNewPaymentForm(selectedCents, {
+    clientId: latestClient.id,
+  });
   const { form, cents, paymentId, isAmountFixed } = paymentForm;
+  // A live update can report this very payment before its response arrives.
+  const client = useFrozenValue(latestClient, form.formState.isSubmitting);
+  const bookings = useFrozenValue(latestBookings, form.formState.isSubmitting);
+  const openCents = sumBalances(bookings);
   const amounts = allocatePayment(cents ?? 0, bookings, overrides);
   const appliedCents = sumCents(amounts);
 
@@ -56,8 +83,7 @@ export function useBatchPaymentForm(client: Client, bookings: Booking[]): BatchP
   const mismatch = describeMismatch();
   const submit = useSubmit(form, async ({ amount_cents: _total, ...fields }) => {
     if (mismatch) {
-      form.setError('amount_cents', { message: mismatch }, { shouldFocus: true });
-      return;
+      throw new SubmitError(mismatch, 'amount_cents');
     }
     const allocations = bookings
       .map(({ id }, index) => ({ booking_id: id, amount_cents: amounts[index] ?? 0 }))
@@ -67,15 +93,21 @@ export function useBatchPaymentForm(client: Client, bookings: Booking[]): BatchP
       clientId: client.id,
       label: joinDetails(client.name, t('bookings.count', { count: allocations.length })),
     };
-    await record(
+    await recordPayment(
       firstAllocation && allocations.length === 1
         ? { type: 'single', body: { id: paymentId, ...firstAllocation, ...fields }, ...details }
         : { type: 'batch', body: { id: paymentId, allocations, ...fields }, ...details },
-    );
+    ).catch((error: unknown) => {
+      throw isStaleAllocationError(error)
+        ? new SubmitError(t('payments.batch.balanceChanged'))
+        : error;
+    });
   });
 
   return {
     ...paymentForm,
+    client,
+    bookings,
     amounts,
     appliedCents,
     mismatch,

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { invalidateRecords } from '@/api/queryKeys';
 import { useIsOnline } from '@/store/connectivity';
+import { rejectIfSessionEnds } from '@/store/session';
 
 import { showPaymentRecorded } from '../showPaymentRecorded';
 import { lookUpPayment } from './paymentDelivery';
@@ -14,7 +15,9 @@ async function lookUpPendingPayments(queryClient: QueryClient): Promise<void> {
   const { payments, sendingIds } = usePendingPaymentStore.getState();
   for (const pendingPayment of payments.filter(({ body }) => !sendingIds.includes(body.id))) {
     // After a failed lookup the payment stays pending, and the next interval tries again.
-    const recordedPayments = await lookUpPayment(pendingPayment).catch(() => null);
+    const recordedPayments = await rejectIfSessionEnds(lookUpPayment(pendingPayment)).catch(
+      () => null,
+    );
     if (recordedPayments) {
       invalidateRecords(queryClient, 'payment');
       showPaymentRecorded(recordedPayments);
