@@ -9,6 +9,7 @@ use axum::{
 };
 use tower_http::{
     cors::{Any, CorsLayer},
+    set_header::SetResponseHeaderLayer,
     trace::TraceLayer,
 };
 use utoipa_axum::router::OpenApiRouter;
@@ -58,9 +59,15 @@ pub fn build_router(state: AppState, cors_allowed_origins: &[String]) -> anyhow:
             tracing::info_span!("request", method = %request.method(), path = request.uri().path())
         })
         .on_failure(());
+    // A phone's HTTP cache would keep responses on disk after sign-out.
+    let no_store_layer = SetResponseHeaderLayer::overriding(
+        header::CACHE_CONTROL,
+        HeaderValue::from_static("no-store"),
+    );
     Ok(Router::from(build_routes())
         .fallback(async || ApiError::RouteNotFound)
         .method_not_allowed_fallback(async |method: Method| ApiError::MethodNotAllowed(method))
+        .layer(no_store_layer)
         .layer(build_cors_layer(cors_allowed_origins)?)
         .layer(trace_layer)
         .with_state(state))

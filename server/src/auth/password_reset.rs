@@ -1,4 +1,4 @@
-//! Neither a new request nor a wrong guess invalidates a code, so a stranger who knows the email
+//! Neither a new request nor a wrong guess invalidates a code, so a caller who knows the email
 //! cannot stop its owner from resetting the password. Guesses are throttled instead.
 
 use axum::{extract::State, http::StatusCode};

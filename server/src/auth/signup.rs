@@ -55,7 +55,7 @@ pub async fn sign_up(
     let enrollment = match (request.company_name, request.invite_code) {
         (Some(company_name), None) => Enrollment::Operator { company_name },
         (None, Some(invite_code)) => Enrollment::Driver { invite_code },
-        (None, None) => return Err(ApiError::required("company_name")),
+        (None, None) => return Err(ApiError::new_required("company_name")),
         (Some(_), Some(_)) => {
             return Err(ApiError::invalid_value("invite_code", "cannot be sent with company_name"));
         }

@@ -1,5 +1,5 @@
 //! Rate limits on credential checks. No unauthenticated limit is keyed by email alone, so a
-//! stranger's attempts never lock an account's owner out.
+//! third party's attempts never lock an account's owner out.
 
 use std::{hash::Hash, num::NonZeroU32};
 

@@ -7,7 +7,7 @@ use validator::Validate;
 use super::mileage::{MAX_DISTANCE_KM, MAX_ODOMETER, Mileage, validate_distance_precision};
 use crate::{
     error::ApiResult,
-    http::{normalize, normalize_present, present},
+    http::{deserialize_present, normalize, normalize_present},
     validation::{MAX_ADDRESS_LENGTH, MAX_AMOUNT_CENTS, MAX_NOTES_LENGTH, MAX_VEHICLE_LENGTH},
 };
 
@@ -86,10 +86,10 @@ impl BookingInput {
 /// An absent field keeps its value, and null clears an optional one.
 #[derive(Deserialize, ToSchema, Validate)]
 pub struct BookingPatch {
-    #[serde(default, deserialize_with = "present")]
+    #[serde(default, deserialize_with = "deserialize_present")]
     #[schema(nullable = false)]
     client_id: Option<Uuid>,
-    #[serde(default, deserialize_with = "present")]
+    #[serde(default, deserialize_with = "deserialize_present")]
     driver_id: Option<Option<Uuid>>,
     #[serde(default, deserialize_with = "normalize_present")]
     #[schema(nullable = false)]
@@ -102,7 +102,7 @@ pub struct BookingPatch {
     #[serde(default, deserialize_with = "normalize_present")]
     #[schema(nullable = false)]
     pickup_at: Option<DateTime<Utc>>,
-    #[serde(default, deserialize_with = "present")]
+    #[serde(default, deserialize_with = "deserialize_present")]
     #[schema(nullable = false)]
     #[validate(range(min = 1, max = MAX_PASSENGERS))]
     passengers: Option<i32>,
@@ -115,17 +115,17 @@ pub struct BookingPatch {
     #[serde(default, deserialize_with = "normalize_present")]
     #[validate(length(max = MAX_NOTES_LENGTH))]
     notes: Option<Option<String>>,
-    #[serde(default, deserialize_with = "present")]
+    #[serde(default, deserialize_with = "deserialize_present")]
     #[schema(nullable = false)]
     #[validate(range(min = 0, max = MAX_AMOUNT_CENTS))]
     price_cents: Option<i64>,
-    #[serde(default, deserialize_with = "present")]
+    #[serde(default, deserialize_with = "deserialize_present")]
     #[validate(range(min = 0, max = MAX_ODOMETER))]
     odometer_start: Option<Option<i32>>,
-    #[serde(default, deserialize_with = "present")]
+    #[serde(default, deserialize_with = "deserialize_present")]
     #[validate(range(min = 0, max = MAX_ODOMETER))]
     odometer_end: Option<Option<i32>>,
-    #[serde(default, deserialize_with = "present")]
+    #[serde(default, deserialize_with = "deserialize_present")]
     #[validate(range(min = 0.0, max = MAX_DISTANCE_KM), custom(function = validate_distance_precision))]
     distance_km: Option<Option<f64>>,
 }

@@ -34,8 +34,8 @@ impl BookingSearch {
         })
     }
 
-    /// Finds the matches through the client and code indexes, which spares a rare search text a
-    /// scan of the company's whole history. Returns `None` if there are too many.
+    /// Finds the matches through the client and code indexes, so that a rare search text does not
+    /// scan the company's whole history. Returns `None` if there are too many.
     pub async fn find_candidate_ids(
         &self,
         connection: &mut MySqlConnection,

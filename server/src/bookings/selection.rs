@@ -92,7 +92,7 @@ impl BookingSelection {
         self.push_conditions(&mut query);
         self.push_order(&mut query);
         query.push(" LIMIT ").push_bind(row_count);
-        // Each length of `ids` is a different statement, and would crowd the statement cache.
+        // Each length of `ids` is a different statement, and would fill the statement cache.
         let is_reusable = self.ids.as_ref().is_none_or(|ids| ids.len() <= 1);
         query.build_query_as().persistent(is_reusable).fetch_all(connection).await
     }

@@ -39,7 +39,7 @@ pub async fn create_booking(
 
     let mut transaction = state.pool.begin().await?;
     // The counter's lock also makes a concurrent repeat of this request wait, and then find the
-    // booking. Returning without a commit gives the code back.
+    // booking. Returning without a commit rolls back the counter.
     let code = allocate_code(&mut transaction, company_id).await?;
     if let Some(stored) = find_booking_row(&mut transaction, company_id, id).await? {
         if stored.fields != fields {

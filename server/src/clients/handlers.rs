@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use super::{
     model::{Client, ClientInput, ClientPage},
-    queries::{find_client, load_client, search_clients},
+    queries::{find_client, list_assigned_driver_ids, load_client, search_clients},
 };
 use crate::{
     auth::Operator,
@@ -94,6 +94,10 @@ async fn update_client(
     .await?;
     let client = load_client(&state.pool, company_id, id).await?;
     state.events.publish_change(company_id, RecordType::Client, id, Audience::Operator);
+    for driver_id in list_assigned_driver_ids(&state.pool, company_id, id).await? {
+        let audience = Audience::with_driver(Some(driver_id));
+        state.events.publish_change(company_id, RecordType::Client, id, audience);
+    }
     Ok(Json(client))
 }
 

@@ -81,3 +81,20 @@ pub async fn lock_client_reference(
     .map(drop)
     .ok_or(ApiError::NotFound("client", id))
 }
+
+/// The drivers who see this client's name and phone on an unfinished trip.
+pub async fn list_assigned_driver_ids(
+    pool: &MySqlPool,
+    company_id: Uuid,
+    client_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT DISTINCT driver_id AS `driver_id!: Uuid` FROM bookings FORCE INDEX (bookings_by_status)
+         WHERE company_id = ? AND client_id = ? AND driver_id IS NOT NULL
+           AND status IN ('scheduled', 'confirmed', 'in_progress')",
+        company_id,
+        client_id,
+    )
+    .fetch_all(pool)
+    .await
+}

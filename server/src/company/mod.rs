@@ -18,7 +18,7 @@ use crate::{
     auth::Operator,
     error::{ApiError, ApiResult},
     events::{Audience, RecordType},
-    http::{ValidJson, normalize_present, present},
+    http::{ValidJson, deserialize_present, normalize_present},
     state::AppState,
     validation::{MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, compact_code},
 };
@@ -59,7 +59,7 @@ struct CompanyPatch {
     #[schema(nullable = false)]
     #[validate(length(max = 50_000))]
     contract_terms: Option<String>,
-    #[serde(default, deserialize_with = "present")]
+    #[serde(default, deserialize_with = "deserialize_present")]
     #[schema(nullable = false)]
     tracking_enabled: Option<bool>,
     #[serde(default, deserialize_with = "normalize_present")]

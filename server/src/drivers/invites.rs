@@ -73,7 +73,7 @@ async fn store_unique_code(
     }
 }
 
-/// Uses up the code and deletes the driver's previous login.
+/// Consumes the code and deletes the driver's previous login.
 pub async fn redeem_invite(
     connection: &mut MySqlConnection,
     invite_code: &str,

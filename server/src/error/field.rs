@@ -26,7 +26,7 @@ impl FieldError {
         Self { field: field.to_owned(), code, params, reason: reason.to_owned() }
     }
 
-    fn required(field: &str) -> Self {
+    fn new_required(field: &str) -> Self {
         Self::new(field, ErrorCode::Required, None, "is required")
     }
 
@@ -38,7 +38,7 @@ impl FieldError {
             _ => 0,
         } as u64;
         match (get_limit("min"), get_limit("max")) {
-            _ if length == 0 => Self::required(field),
+            _ if length == 0 => Self::new_required(field),
             (Some(min), _) if length < min => {
                 let reason = format!("has length {length}, below the minimum of {min}");
                 Self::new(field, ErrorCode::TooShort, Some(json!({ "min": min })), &reason)
@@ -98,8 +98,8 @@ fn flatten_errors(prefix: &str, errors: &ValidationErrors) -> Vec<FieldError> {
 }
 
 impl ApiError {
-    pub fn required(field: &str) -> Self {
-        Self::Validation(vec![FieldError::required(field)])
+    pub fn new_required(field: &str) -> Self {
+        Self::Validation(vec![FieldError::new_required(field)])
     }
 
     pub fn invalid_value(field: &str, reason: &str) -> Self {
@@ -123,8 +123,8 @@ impl<E: Display> From<serde_path_to_error::Error<E>> for ApiError {
         let missing_field =
             message.strip_prefix("missing field `").and_then(|rest| rest.strip_suffix('`'));
         match missing_field {
-            Some(field) if path == "." => Self::required(field),
-            Some(field) => Self::required(&format!("{path}.{field}")),
+            Some(field) if path == "." => Self::new_required(field),
+            Some(field) => Self::new_required(&format!("{path}.{field}")),
             None => Self::invalid_value(&path, "has an invalid type or value"),
         }
     }

@@ -11,6 +11,6 @@ pub use client_address::ClientAddress;
 pub use completion::run_to_completion;
 pub use creation::Creation;
 pub use extract::{MAX_JSON_BYTES, Path, ValidJson, ValidQuery};
-pub use normalize::{normalize, normalize_present, present};
+pub use normalize::{deserialize_present, normalize, normalize_present};
 pub(crate) use pagination::define_page;
 pub use pagination::{DateKey, NameKey, PageQuery};

@@ -60,7 +60,7 @@ where
 }
 
 /// For a PATCH field: absent is `None`, and `null` is valid only if `T` is itself an `Option`.
-pub fn present<'de, D, T>(deserializer: D) -> Result<Option<T>, D::Error>
+pub fn deserialize_present<'de, D, T>(deserializer: D) -> Result<Option<T>, D::Error>
 where
     D: Deserializer<'de>,
     T: Deserialize<'de>,
@@ -68,7 +68,7 @@ where
     T::deserialize(deserializer).map(Some)
 }
 
-/// Combines [`normalize`] and [`present`].
+/// Combines [`normalize`] and [`deserialize_present`].
 pub fn normalize_present<'de, D, T>(deserializer: D) -> Result<Option<T>, D::Error>
 where
     D: Deserializer<'de>,

@@ -74,7 +74,6 @@ impl Storage {
         let headers = [
             (header::CONTENT_TYPE, format.content_type),
             (header::CONTENT_LENGTH, &content_length),
-            (header::CACHE_CONTROL, "no-store"),
             (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
         ];
         let stream = ReaderStream::with_capacity(file, READ_BUFFER_BYTES);

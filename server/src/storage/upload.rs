@@ -73,7 +73,7 @@ impl Storage {
                 return Ok(path);
             }
         }
-        Err(ApiError::required("file"))
+        Err(ApiError::new_required("file"))
     }
 }
 

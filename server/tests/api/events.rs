@@ -80,6 +80,20 @@ async fn newly_assigned_driver_is_notified(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn driver_is_notified_of_an_edit_to_their_trips_client(pool: MySqlPool) {
+    let (_app, operator) = start_operator(pool).await;
+    let driver = operator.create_signed_in_driver().await;
+    let client_id = operator.create_client(json!({})).await;
+    operator.create_booking(json!({ "client_id": client_id, "driver_id": driver.driver_id })).await;
+    let mut socket = EventSocket::authenticate(&driver).await;
+
+    let client = json!({ "name": "Mariana Lima", "phone": "11987654321" });
+    operator.put(&format!("/clients/{client_id}"), client).await.expect_status(200);
+
+    socket.expect_change("client", client_id).await;
+}
+
+#[sqlx::test]
 async fn invalid_token_closes_with_4401(pool: MySqlPool) {
     let app = TestApp::start(pool).await;
 

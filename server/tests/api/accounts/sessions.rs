@@ -62,3 +62,12 @@ async fn token_signed_with_another_secret_is_rejected(pool: MySqlPool) {
 
     operator.get("/me").await.expect_error(401, "unauthorized");
 }
+
+#[sqlx::test]
+async fn responses_forbid_http_caching(pool: MySqlPool) {
+    let (_app, operator) = start_operator(pool).await;
+
+    let response = operator.get("/clients").await;
+
+    assert_eq!(response.headers["cache-control"], "no-store");
+}

@@ -30,9 +30,9 @@ async fn throttled_login_says_when_to_retry(pool: MySqlPool) {
 #[sqlx::test]
 async fn failed_logins_from_another_address_do_not_lock_the_owner_out(pool: MySqlPool) {
     let (app, operator) = start_operator(pool).await;
-    let stranger = app.create_signed_out_client();
+    let other_caller = app.create_signed_out_client();
 
-    repeat_until_throttled(async |_| stranger.log_in(&operator.email, "incorrect").await).await;
+    repeat_until_throttled(async |_| other_caller.log_in(&operator.email, "incorrect").await).await;
 
     operator.log_in(&operator.email, PASSWORD).await.expect_status(200);
 }
