@@ -144,6 +144,16 @@ test('an end odometer below the start is refused', async ({ page, device, operat
   await expect(getTextField(page, 'End odometer')).toHaveValue('11990');
 });
 
+test('a start above the stored end reading shows its cause', async ({ page, device, operator }) => {
+  await device.openApp((await assignTrip(operator, { odometer_end: 11_000 })).driver);
+  await pressButton(page, 'Open trip');
+
+  await fillFields(page, { 'Start odometer': '12000' });
+  await pressButton(page, 'Start trip');
+
+  await expect(page.getByRole('alert')).toContainText("can't be less than the start reading");
+});
+
 test('offline, a listed trip opens but cannot be started', async ({ page, device, operator }) => {
   await device.openApp((await assignTrip(operator)).driver);
   await expect(getButton(page, 'Open trip')).toBeVisible();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { radii, spacing } from '@/constants/theme';
@@ -10,9 +10,13 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column } from './Layout';
 
+const MAX_HEIGHT_RATIO = 0.85;
+
 /** Displays the request of `requestConfirmation`. */
 export function ConfirmationDialog(): ReactElement | null {
   const { t } = useTranslation();
+  // On iOS, Paper would resolve a percentage against the dialog's own content and clip it.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const confirmation = useConfirmationStore((state) => state.confirmation);
   if (!confirmation) {
     return null;
@@ -21,7 +25,11 @@ export function ConfirmationDialog(): ReactElement | null {
   const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
   return (
     <Portal>
-      <Dialog visible onDismiss={() => resolveConfirmation(false)} style={styles.dialog}>
+      <Dialog
+        visible
+        onDismiss={() => resolveConfirmation(false)}
+        style={[styles.dialog, { maxHeight }]}
+      >
         <View role="alertdialog" aria-label={title} style={styles.container}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" aria-level={2} variant="heading">
@@ -50,7 +58,7 @@ export function ConfirmationDialog(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radii.card, maxHeight: '85%' },
+  dialog: { borderRadius: radii.card },
   container: { flexShrink: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   buttons: { marginTop: spacing.md },

@@ -5,7 +5,7 @@ import {
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -14,6 +14,9 @@ import { radii, spacing } from '@/constants/theme';
 import { createUseStyles, useTheme } from '@/hooks/useTheme';
 
 import type { TabParamList } from './types';
+
+/** VoiceOver has no trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const tabIcons = {
   Dashboard: 'grid',
@@ -47,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

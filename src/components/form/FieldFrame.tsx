@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
@@ -13,6 +15,7 @@ export interface FieldLabelProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <Row role="alert" gap="xs">
       <Icon name="alert-circle" size={16} color="error" />

@@ -17,7 +17,7 @@ import { ScrollToFieldContext } from './ScrollToFieldContext';
 import { RootError, SubmitButton } from './SubmitButton';
 
 /** Room for the footer's padding and for the error below the focused field. */
-const FOCUSED_FIELD_CLEARANCE = 72;
+const FOCUSED_FIELD_BOTTOM_OFFSET = 72;
 
 interface FormScreenProps<Values extends FieldValues> extends ScreenHeaderProps {
   /** When the data on screen was loaded, for the offline banner. */
@@ -68,7 +68,7 @@ export function FormScreen<Values extends FieldValues>({
     >
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+        bottomOffset={footerHeight + FOCUSED_FIELD_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} style={styles.content}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/store/connectivity';
 
 import { AppText } from '../AppText';
@@ -12,6 +13,7 @@ import { Notice } from '../Notice';
 /** The error of a submit that belongs to no field. */
 export function RootError({ errors }: { errors: FieldErrors }): ReactElement | null {
   const { root } = errors;
+  useAnnouncement(root?.message);
   if (!root?.message) {
     return null;
   }

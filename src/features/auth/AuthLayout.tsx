@@ -18,7 +18,7 @@ import { createUseStyles } from '@/hooks/useTheme';
 const logo = require('../../../assets/logo.png');
 
 /** Keeps the submit button below the last field clear of the keyboard. */
-const FOCUSED_FIELD_CLEARANCE = 150;
+const FOCUSED_FIELD_BOTTOM_OFFSET = 150;
 const MIN_DISPLAY_TITLE_WIDTH = 360;
 
 interface AuthLayoutProps<Values extends FieldValues> {
@@ -53,7 +53,7 @@ export function AuthLayout<Values extends FieldValues>({
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.circle} />
       <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_FIELD_CLEARANCE}
+        bottomOffset={FOCUSED_FIELD_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >

@@ -4,21 +4,26 @@ import type { Booking } from '@/api/types';
 import { formatTime } from '@/utils/dates';
 import { formatLabelledLine, joinDetails, joinLines } from '@/utils/text';
 
-import { formatPickupDate, getDriverFacts, getServiceFacts, type Fact } from './tripFacts';
+import {
+  formatPickupDate,
+  getDriverFields,
+  getServiceFields,
+  type DocumentField,
+} from './tripFields';
 
-function formatFact({ label, value }: Fact): string {
+function formatField({ label, value }: DocumentField): string {
   return formatLabelledLine(label, value);
 }
 
 /** The plain-text details of a booking. Like the voucher, they state no amount. */
 export function buildBookingMessage(companyName: string, booking: Booking): string {
-  const tripFacts: Fact[] = [
+  const tripFields: DocumentField[] = [
     { label: t('bookings.fields.client'), value: booking.client_name },
     { label: t('bookings.fields.date'), value: formatPickupDate(booking) },
     { label: t('bookings.fields.time'), value: formatTime(booking.pickup_at) },
     { label: t('bookings.fields.pickup'), value: booking.pickup_address },
     { label: t('bookings.fields.dropoff'), value: booking.dropoff_address },
-    ...getServiceFacts(booking),
+    ...getServiceFields(booking),
   ];
   return joinLines(
     companyName,
@@ -27,8 +32,8 @@ export function buildBookingMessage(companyName: string, booking: Booking): stri
       booking.status === 'cancelled' && t('bookings.statuses.cancelled'),
     ),
     '',
-    ...tripFacts.map(formatFact),
+    ...tripFields.map(formatField),
     '',
-    ...getDriverFacts(booking).map(formatFact),
+    ...getDriverFields(booking).map(formatField),
   );
 }

@@ -19,7 +19,13 @@ import { LicenceBadge } from './LicenceBadge';
 import { useDrivers } from './queries';
 
 /** Flags a driver who needs attention; any other driver has no badge. */
-function AttentionBadge({ driver, today }: { driver: Driver; today: string }): ReactElement | null {
+function DriverStatusBadge({
+  driver,
+  today,
+}: {
+  driver: Driver;
+  today: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (!driver.active) {
     return <Badge tone="neutral" label={t('drivers.deactivated')} />;
@@ -63,7 +69,7 @@ export function DriversScreen({ navigation }: StackScreenProps<'Drivers'>): Reac
             title={driver.name}
             subtitle={joinDetails(driver.plate, driver.vehicle)}
             subtitleLineCount={1}
-            trailing={<AttentionBadge driver={driver} today={today} />}
+            trailing={<DriverStatusBadge driver={driver} today={today} />}
             onPress={() => navigation.navigate('DriverDetail', { driverId: driver.id })}
           />
         )}

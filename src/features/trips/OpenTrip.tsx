@@ -45,7 +45,7 @@ export function OpenTrip({ trip, nextStatus, dataUpdatedAt }: OpenTripProps): Re
 
   const form = useForm({
     resolver: zodResolver(isStarting ? startSchema : createFinishSchema(trip.odometer_start)),
-    values: getOdometerValues(trip),
+    values: getOdometerValues(trip, isStarting),
     resetOptions: editResetOptions,
   });
   useDiscardGuard(form.formState);

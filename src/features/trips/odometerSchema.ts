@@ -35,9 +35,10 @@ export function createFinishSchema(storedStartKm: number | null): OdometerSchema
     );
 }
 
-export function getOdometerValues(trip: DriverBooking): OdometerValues {
+/** Starting has no end field, so a refusal that names the end reading becomes the form's error. */
+export function getOdometerValues(trip: DriverBooking, isStarting: boolean): OdometerValues {
   return {
     odometer_start: formatOptionalKilometres(trip.odometer_start),
-    odometer_end: formatOptionalKilometres(trip.odometer_end),
+    ...(!isStarting && { odometer_end: formatOptionalKilometres(trip.odometer_end) }),
   };
 }

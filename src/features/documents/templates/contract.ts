@@ -8,12 +8,12 @@ import { formatMoney } from '@/utils/money';
 import { formatPhone } from '@/utils/phone';
 import { joinDetails } from '@/utils/text';
 
-import { getDriverFacts, getServiceFacts } from '../tripFacts';
+import { getDriverFields, getServiceFields } from '../tripFields';
 import { html, type Html } from './html';
 import {
   renderDocument,
-  renderFact,
-  renderFacts,
+  renderField,
+  renderFields,
   renderFooter,
   renderItinerary,
   type DocumentData,
@@ -32,11 +32,11 @@ function renderParties({ company, client }: ContractData): Html {
   const { document_id: documentId } = client;
   return html`<div class="card columns">
     <div>
-      ${renderFact({ label: t('documents.contract.provider'), value: company.name })}
+      ${renderField({ label: t('documents.contract.provider'), value: company.name })}
       <p class="muted">${describeTaxId(company.tax_id)}</p>
     </div>
     <div>
-      ${renderFact({ label: t('documents.contract.client'), value: client.name })}
+      ${renderField({ label: t('documents.contract.client'), value: client.name })}
       <p class="muted">${documentId && t('documents.contract.documentId', { documentId })}</p>
       <p class="muted">${joinDetails(formatPhone(client.phone), client.email)}</p>
     </div>
@@ -93,7 +93,7 @@ function renderPayments({ company, booking, fetchedAt }: ContractData): Html {
   );
   return html`
     <div class="card columns totals">
-      ${totals.map(renderFact)}
+      ${totals.map(renderField)}
       <div>
         <p class="label">${t('documents.contract.paymentStatus')}</p>
         ${renderPaymentStatus(booking)}
@@ -153,8 +153,8 @@ export function renderContract(data: ContractData): string {
 
     <h2>${t('documents.trip')}</h2>
     <div class="card">
-      ${renderItinerary(booking)} ${renderFacts(getServiceFacts(booking))}
-      ${renderFacts(getDriverFacts(booking))}
+      ${renderItinerary(booking)} ${renderFields(getServiceFields(booking))}
+      ${renderFields(getDriverFields(booking))}
     </div>
 
     <h2>${t('documents.contract.priceSection')}</h2>

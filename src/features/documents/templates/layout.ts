@@ -6,7 +6,7 @@ import { getLanguage } from '@/i18n/language';
 import { formatDate, formatTime, getToday } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
-import { formatPickupDate, type Fact } from '../tripFacts';
+import { formatPickupDate, type DocumentField } from '../tripFields';
 import { html, type Html } from './html';
 import { stylesheet } from './stylesheet';
 
@@ -17,15 +17,15 @@ export interface DocumentData {
   booking: Booking;
 }
 
-export function renderFact({ label, value }: Fact): Html {
+export function renderField({ label, value }: DocumentField): Html {
   return html`<div>
     <p class="label">${label}</p>
     <p class="value">${value}</p>
   </div>`;
 }
 
-export function renderFacts(facts: Fact[]): Html {
-  return html`<div class="facts">${facts.map(renderFact)}</div>`;
+export function renderFields(fields: DocumentField[]): Html {
+  return html`<div class="fields">${fields.map(renderField)}</div>`;
 }
 
 export function renderItinerary(booking: Booking): Html {
@@ -37,10 +37,10 @@ export function renderItinerary(booking: Booking): Html {
     </div>
     <div>
       <div class="stop pickup">
-        ${renderFact({ label: t('bookings.fields.pickup'), value: booking.pickup_address })}
+        ${renderField({ label: t('bookings.fields.pickup'), value: booking.pickup_address })}
       </div>
       <div class="stop dropoff">
-        ${renderFact({ label: t('bookings.fields.dropoff'), value: booking.dropoff_address })}
+        ${renderField({ label: t('bookings.fields.dropoff'), value: booking.dropoff_address })}
       </div>
     </div>
   </div>`;

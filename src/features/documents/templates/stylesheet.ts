@@ -51,13 +51,13 @@ h1 { color: ${colors.accent}; font-size: 9pt; letter-spacing: 0.05em; text-trans
 }
 .pickup { padding-bottom: 10pt; border-color: ${colors.expenseBar}; }
 .dropoff::before { background: ${colors.primary}; }
-.facts { display: flex; }
-.facts > * { flex: 0 0 33.3%; padding: 10pt 6pt 10pt 14pt; }
-.card > * + .facts { border-top: 1pt solid ${colors.border}; }
+.fields { display: flex; }
+.fields > * { flex: 0 0 33.3%; padding: 10pt 6pt 10pt 14pt; }
+.card > * + .fields { border-top: 1pt solid ${colors.border}; }
 
 .voucher h2 { margin-top: 30pt; }
 .voucher .columns > * { padding-top: 18pt; padding-bottom: 18pt; }
-.voucher .facts > * { padding-top: 14pt; padding-bottom: 14pt; }
+.voucher .fields > * { padding-top: 14pt; padding-bottom: 14pt; }
 .voucher .time { font-size: 36pt; }
 .voucher .value { font-size: 12pt; }
 .voucher .stop .value { font-size: 14pt; }

@@ -2,11 +2,11 @@ import { t } from 'i18next';
 
 import { formatPhone } from '@/utils/phone';
 
-import { getDriverFacts, getServiceFacts } from '../tripFacts';
+import { getDriverFields, getServiceFields } from '../tripFields';
 import { html } from './html';
 import {
   renderDocument,
-  renderFacts,
+  renderFields,
   renderFooter,
   renderItinerary,
   type DocumentData,
@@ -21,10 +21,10 @@ export function renderVoucher(data: DocumentData): string {
     <p class="muted">${formatPhone(booking.client_phone)}</p>
 
     <h2>${t('documents.trip')}</h2>
-    <div class="card">${renderItinerary(booking)} ${renderFacts(getServiceFacts(booking))}</div>
+    <div class="card">${renderItinerary(booking)} ${renderFields(getServiceFields(booking))}</div>
 
     <h2>${t('documents.voucher.driverSection')}</h2>
-    <div class="card">${renderFacts(getDriverFacts(booking))}</div>
+    <div class="card">${renderFields(getDriverFields(booking))}</div>
 
     ${renderFooter(data)}
   `;

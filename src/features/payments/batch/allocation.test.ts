@@ -27,6 +27,6 @@ it('limits an override to a balance that has since dropped', () => {
   expect(allocatePayment(900, bookings, { first: 900 })).toEqual([400, 400, 100]);
 });
 
-it('includes a booking with what other overrides leave free', () => {
+it('includes a booking with what other overrides leave unallocated', () => {
   expect(getIncludedCents(500, thirdBooking, { first: 400 })).toBe(100);
 });

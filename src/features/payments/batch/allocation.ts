@@ -34,12 +34,14 @@ export function allocatePayment(
   });
 }
 
-/** The override that includes `booking`: as much of its balance as other overrides leave free. */
+/** The override that includes `booking`: as much of its balance as other overrides leave unallocated. */
 export function getIncludedCents(
   cents: number,
   booking: OpenBooking,
   overrides: Overrides,
 ): number {
-  const freeCents = cents - sumCents(Object.values({ ...overrides, [booking.id]: 0 }));
-  return freeCents > 0 ? Math.min(freeCents, booking.balance_due_cents) : booking.balance_due_cents;
+  const unallocatedCents = cents - sumCents(Object.values({ ...overrides, [booking.id]: 0 }));
+  return unallocatedCents > 0
+    ? Math.min(unallocatedCents, booking.balance_due_cents)
+    : booking.balance_due_cents;
 }

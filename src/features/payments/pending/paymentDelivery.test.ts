@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { ApiError, ConnectionError } from '@/api/errors';
-import { createPayment, fetchPayment } from '@/api/payments';
+import { createPayment, createPaymentBatch, fetchPayment, fetchPaymentBatch } from '@/api/payments';
 import type { Payment } from '@/api/types';
 import { storageKeys } from '@/constants/storageKeys';
 
@@ -56,17 +56,26 @@ it('stores the request before sending it', async () => {
   expect(storedWhileSending).toContain('"id":"p1"');
 });
 
-it('forgets an accepted payment', async () => {
+it('removes an accepted payment', async () => {
   jest.mocked(createPayment).mockResolvedValue(payment);
   await deliverPayment(submission);
   expect(getPendingIds()).toEqual([]);
 });
 
-it('forgets a refused payment', async () => {
+it('removes a refused payment', async () => {
   const refusal = new ApiError(422, { code: 'amount_exceeds_balance', message: '' });
   jest.mocked(createPayment).mockRejectedValue(refusal);
   await expect(deliverPayment(submission)).rejects.toBe(refusal);
   expect(getPendingIds()).toEqual([]);
+});
+
+it('reports a recorded batch although one of its bookings was deleted', async () => {
+  jest.mocked(createPaymentBatch).mockRejectedValue(notFound);
+  jest
+    .mocked(fetchPaymentBatch)
+    .mockResolvedValue({ id: 'p1', total_cents: 100, payments: [payment] });
+  const body = { id: 'p1', method: 'pix' as const, paid_at: '2027-01-11', allocations: [] };
+  expect(await deliverPayment({ ...submission, type: 'batch', body })).toEqual([payment]);
 });
 
 it.each([
@@ -92,7 +101,7 @@ it('resolves a pending payment that the lookup finds', async () => {
   expect(getPendingIds()).toEqual([]);
 });
 
-it('neither sends nor forgets a payment that the lookup does not find', async () => {
+it('neither sends nor removes a payment that the lookup does not find', async () => {
   jest.mocked(fetchPayment).mockRejectedValue(notFound);
   await lookUpPayment(await createPendingPayment(DISCARD_DELAY_MS));
   expect(createPayment).not.toHaveBeenCalled();

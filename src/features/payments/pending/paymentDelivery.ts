@@ -14,7 +14,7 @@ import {
 /** A 404 may precede a slow commit, so it proves nothing until this long after the last send. */
 export const DISCARD_DELAY_MS = 60_000;
 
-/** The server checks the id first, so these statuses mean that it holds no such payment. */
+/** The server checks the id before the balance, so after these it holds no such payment. */
 const REFUSAL_STATUSES = [400, 403, 404, 413, 422];
 
 /** The payment may or may not be recorded. It stays pending until a lookup or a retry decides. */
@@ -23,16 +23,19 @@ export class UnconfirmedPaymentError extends Error {
 }
 
 async function postPayments(request: PaymentRequest): Promise<Payment[]> {
-  return request.type === 'batch'
-    ? (await createPaymentBatch(request.body)).payments
-    : [await createPayment(request.body)];
+  if (request.type === 'single') {
+    return [await createPayment(request.body)];
+  }
+  // The retry of a recorded batch gets a 404 if one of its bookings was deleted meanwhile.
+  const batch = await catchNotFound(createPaymentBatch(request.body));
+  return (batch ?? (await fetchPaymentBatch(request.body.id))).payments;
 }
 
 export async function fetchPayments(type: PaymentRequest['type'], id: string): Promise<Payment[]> {
   return type === 'batch' ? (await fetchPaymentBatch(id)).payments : [await fetchPayment(id)];
 }
 
-/** Stores the request, sends it, and forgets it only once the server has accepted or refused it. */
+/** Stores the request, sends it, and removes it only once the server has accepted or refused it. */
 export async function deliverPayment(submission: PaymentSubmission): Promise<Payment[]> {
   const { id } = submission.body;
   setIsSending(id, true);
@@ -65,7 +68,7 @@ export function getDiscardWaitMs({ lastSentAt }: PendingPayment, now: number): n
   return Math.max(0, lastSentAt + DISCARD_DELAY_MS - now);
 }
 
-/** Forgets a pending payment after a fresh 404. Returns its payments if it was recorded after all. */
+/** Removes a pending payment after a fresh 404. Returns its payments if it was recorded after all. */
 export async function discardPayment(pendingPayment: PendingPayment): Promise<Payment[] | null> {
   const { id } = pendingPayment.body;
   if (getDiscardWaitMs(pendingPayment, Date.now()) > 0) {

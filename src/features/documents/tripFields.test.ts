@@ -2,7 +2,7 @@ import '@/i18n';
 
 import type { Booking } from '@/api/types';
 
-import { getDriverFacts, getServiceFacts } from './tripFacts';
+import { getDriverFields, getServiceFields } from './tripFields';
 
 function getValues(vehicle: string) {
   const booking = {
@@ -11,7 +11,7 @@ function getValues(vehicle: string) {
     driver_vehicle: 'Toyota Corolla',
     driver_plate: 'FTR4B21',
   } as Booking;
-  return [...getServiceFacts(booking), ...getDriverFacts(booking)].map(({ value }) => value);
+  return [...getServiceFields(booking), ...getDriverFields(booking)].map(({ value }) => value);
 }
 
 it.each(['Toyota Corolla', 'corolla'])(

@@ -5,13 +5,13 @@ import { formatDate } from '@/utils/dates';
 import { formatPhone } from '@/utils/phone';
 import { capitalize, joinDetails } from '@/utils/text';
 
-export interface Fact {
+export interface DocumentField {
   label: string;
   value: string;
 }
 
-function omitEmptyFacts(facts: { label: string; value: string | null }[]): Fact[] {
-  return facts.filter((fact): fact is Fact => Boolean(fact.value));
+function omitEmptyFields(fields: { label: string; value: string | null }[]): DocumentField[] {
+  return fields.filter((field): field is DocumentField => Boolean(field.value));
 }
 
 export function formatPickupDate(booking: Booking): string {
@@ -32,17 +32,17 @@ function getDistinctVehicle(booking: Booking): string | null {
 }
 
 /** What the client may know of the service. `notes` are for the driver, and are left out. */
-export function getServiceFacts(booking: Booking): Fact[] {
-  return omitEmptyFacts([
+export function getServiceFields(booking: Booking): DocumentField[] {
+  return omitEmptyFields([
     { label: t('bookings.fields.passengers'), value: String(booking.passengers) },
     { label: t('bookings.fields.flight'), value: booking.flight_no },
     { label: t('bookings.fields.vehicle'), value: getDistinctVehicle(booking) },
   ]);
 }
 
-export function getDriverFacts(booking: Booking): Fact[] {
+export function getDriverFields(booking: Booking): DocumentField[] {
   const { driver_name: name, driver_phone: phone } = booking;
-  return omitEmptyFacts([
+  return omitEmptyFields([
     { label: t('bookings.fields.driver'), value: name ?? t('documents.driverPending') },
     { label: t('documents.driverPhone'), value: phone && formatPhone(phone) },
     { label: t('documents.driverVehicle'), value: describeDriverVehicle(booking) },

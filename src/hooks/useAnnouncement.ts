@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Reads `message` to a screen reader when it appears. On a phone, `role="alert"` does not. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
