@@ -1,15 +1,10 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-
 import { fontFamilies } from './theme';
 
+/** Latin subsets, written by `npm run generate:fonts`. */
 export const fontAssets = {
-  [fontFamilies.regular]: Inter_400Regular,
-  [fontFamilies.medium]: Inter_500Medium,
-  [fontFamilies.semibold]: Inter_600SemiBold,
-  [fontFamilies.bold]: PlusJakartaSans_700Bold,
-  [fontFamilies.extrabold]: PlusJakartaSans_800ExtraBold,
+  [fontFamilies.regular]: require('../../assets/fonts/Inter_400Regular.ttf'),
+  [fontFamilies.medium]: require('../../assets/fonts/Inter_500Medium.ttf'),
+  [fontFamilies.semibold]: require('../../assets/fonts/Inter_600SemiBold.ttf'),
+  [fontFamilies.bold]: require('../../assets/fonts/PlusJakartaSans_700Bold.ttf'),
+  [fontFamilies.extrabold]: require('../../assets/fonts/PlusJakartaSans_800ExtraBold.ttf'),
 };
