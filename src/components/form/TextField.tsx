@@ -98,3 +98,10 @@ export function PasswordField<Values extends FieldValues, Output>(
     />
   );
 }
+
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation();
+  return <PasswordField hint={t('auth.passwordHint')} {...props} autoComplete="new-password" />;
+}

@@ -6,7 +6,7 @@ import * as z from 'zod';
 
 import { changePassword } from '@/api/auth';
 import { FormScreen } from '@/components/form/FormScreen';
-import { PasswordField } from '@/components/form/TextField';
+import { NewPasswordField, PasswordField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { useAccount } from '@/features/auth/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -46,12 +46,10 @@ export function ChangePasswordScreen(): ReactElement {
         label={t('company.password.current')}
         autoComplete="current-password"
       />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="new_password"
         label={t('auth.newPassword')}
-        hint={t('auth.passwordHint')}
-        autoComplete="new-password"
         onSubmitEditing={submit}
       />
       <Notice

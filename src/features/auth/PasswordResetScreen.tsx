@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { confirmPasswordReset, requestPasswordReset } from '@/api/auth';
-import { EmailField, PasswordField, TextField } from '@/components/form/TextField';
+import { EmailField, NewPasswordField, TextField } from '@/components/form/TextField';
 import { useGoBackIfFocused } from '@/hooks/useGoBackIfFocused';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { StackScreenProps } from '@/navigation/types';
@@ -96,12 +96,10 @@ function NewPasswordStep({ email, onResend, onChanged }: NewPasswordStepProps): 
         inputMode="numeric"
         autoComplete="one-time-code"
       />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="new_password"
         label={t('auth.newPassword')}
-        hint={t('auth.passwordHint')}
-        autoComplete="new-password"
         onSubmitEditing={submit}
       />
     </AuthLayout>

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import { signUp } from '@/api/auth';
 import type { FieldLabelProps } from '@/components/form/FieldFrame';
 import type { TextBoxProps } from '@/components/form/TextBox';
-import { EmailField, PasswordField, TextField } from '@/components/form/TextField';
+import { EmailField, NewPasswordField, TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useDeviceServices } from '@/services/DeviceServicesContext';
@@ -54,12 +54,10 @@ export function SignUpForm({
     >
       <TextField control={form.control} {...companyField} />
       <EmailField control={form.control} name="email" label={t('auth.email')} />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('auth.password')}
-        hint={t('auth.passwordHint')}
-        autoComplete="new-password"
         onSubmitEditing={submit}
       />
     </AuthLayout>

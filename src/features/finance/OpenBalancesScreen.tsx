@@ -61,7 +61,7 @@ function OpenBalanceRow({ balance }: { balance: OpenBalance }): ReactElement {
       trailing={
         <CaptionedAmount
           cents={balance.open_balance_cents}
-          caption={t('finance.openBalances.bookingCount', { count: balance.open_booking_count })}
+          caption={t('bookings.count', { count: balance.open_booking_count })}
         />
       }
       hasChevron={false}
@@ -96,7 +96,7 @@ export function OpenBalancesScreen(): ReactElement {
           header={
             <>
               <TotalsCard totals={totals} />
-              <SearchField label={t('finance.openBalances.search')} search={search} />
+              <SearchField label={t('clients.search')} search={search} />
             </>
           }
           empty={
